@@ -16,7 +16,7 @@ export interface SoundOptions {
 }
 
 export interface Sound {
-  /** Seeks to `positionMs` and starts playback. Starts nothing if released in the meantime. */
+  /** Starts playback at `positionMs`, unless released during the seek. Call it once. */
   play(positionMs: number): Promise<void>;
   pause(): void;
   /** Blocks on Android's main thread, so call it at most a few times a second. */
