@@ -2,8 +2,12 @@ import { getPositionKey, type Position } from "@/lib/music/positions";
 import type { PositionAttempt } from "@/lib/quiz/types";
 
 /** A slower correct answer was probably counted up from the open string, not recalled. */
-export const QUICK_RESPONSE_MS = 3000;
+const QUICK_RESPONSE_MS = 3000;
 const MASTERED_STREAK = 2;
+/** The cost of a wrong answer, and the cap that limits the effect of an interrupted one. */
+const MAX_COST_MS = 6000;
+/** Weight of the latest answer in `averageCostMs`. */
+const COST_SMOOTHING = 0.3;
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 const REVIEW_INTERVALS_DAYS = [1, 3, 7, 16, 35, 75, 160];
@@ -16,8 +20,10 @@ export interface MasteryRecord extends Position {
   openNote: number;
   /** Recent quick correct answers, 0 to MASTERED_STREAK. */
   streak: number;
-  /** Successful reviews; the index into REVIEW_INTERVALS_DAYS. */
+  /** Successful reviews since the last wrong answer. */
   reviewCount: number;
+  /** Exponential moving average of `getAnswerCostMs`. */
+  averageCostMs: number;
   lastSeenAtMs: number;
   /** Meaningful only while the position is mastered. */
   dueAtMs: number;
@@ -54,34 +60,46 @@ export function getMasteryLevel(record: MasteryRecord | undefined): 0 | 1 | 2 | 
   return record.streak > 0 ? 2 : 1;
 }
 
+/** Combines accuracy and speed into one measure of weakness. */
+export function getAnswerCostMs({
+  correct,
+  responseMs,
+}: Pick<PositionAttempt, "correct" | "responseMs">): number {
+  return correct ? Math.min(responseMs, MAX_COST_MS) : MAX_COST_MS;
+}
+
 export function updateMastery(
   record: MasteryRecord | undefined,
-  { string, fret, openNote, correct, responseMs }: PositionAttempt,
+  attempt: PositionAttempt,
   nowMs: number,
 ): MasteryRecord {
-  const lastSeenAtMs = Math.round(nowMs);
-  const next = {
-    string,
-    fret,
-    openNote,
-    streak: 0,
-    reviewCount: 0,
-    dueAtMs: 0,
-    ...record,
-    lastSeenAtMs,
+  const costMs = getAnswerCostMs(attempt);
+  const previousCostMs = record?.averageCostMs ?? costMs;
+  const next: MasteryRecord = {
+    string: attempt.string,
+    fret: attempt.fret,
+    openNote: attempt.openNote,
+    streak: record?.streak ?? 0,
+    reviewCount: record?.reviewCount ?? 0,
+    averageCostMs: Math.round(previousCostMs + COST_SMOOTHING * (costMs - previousCostMs)),
+    lastSeenAtMs: Math.round(nowMs),
+    dueAtMs: record?.dueAtMs ?? 0,
   };
-  if (!correct) return { ...next, streak: 0, reviewCount: 0 };
-  if (responseMs > QUICK_RESPONSE_MS) return { ...next, streak: Math.max(next.streak - 1, 0) };
-  if (isMastered(record) && !isDue(record, nowMs)) return next;
+  if (!attempt.correct) return { ...next, streak: 0, reviewCount: 0 };
+  if (attempt.responseMs > QUICK_RESPONSE_MS)
+    return { ...next, streak: Math.max(next.streak - 1, 0) };
 
-  const reviewCount = Math.min(
-    next.reviewCount + (isDue(record, nowMs) ? 1 : 0),
-    REVIEW_INTERVALS_DAYS.length - 1,
-  );
+  const isReview = isDue(record, nowMs);
+  // An answer before the due time does not show that the memory lasts for the whole interval.
+  if (isMastered(record) && !isReview) return next;
+
+  const reviewCount = next.reviewCount + (isReview ? 1 : 0);
+  const intervalDays =
+    REVIEW_INTERVALS_DAYS[Math.min(reviewCount, REVIEW_INTERVALS_DAYS.length - 1)];
   return {
     ...next,
     streak: Math.min(next.streak + 1, MASTERED_STREAK),
     reviewCount,
-    dueAtMs: lastSeenAtMs + REVIEW_INTERVALS_DAYS[reviewCount] * DAY_MS - REVIEW_MARGIN_MS,
+    dueAtMs: next.lastSeenAtMs + intervalDays * DAY_MS - REVIEW_MARGIN_MS,
   };
 }
