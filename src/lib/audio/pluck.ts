@@ -27,7 +27,7 @@ const SINE_TABLE = Float32Array.from({ length: TABLE_LENGTH }, (_, index) =>
 function getHarmonicAmplitude(harmonic: number, frequencyHz: number, cutoffHz: number): number {
   const harmonicHz = harmonic * frequencyHz;
   const pickGain = 0.35 + 0.65 * Math.abs(Math.sin(Math.PI * harmonic * PICK_POSITION));
-  const highPassGain = 1 / (1 + (SPEAKER_CUTOFF_HZ / harmonicHz) ** 1.5);
+  const highPassGain = 1 / (1 + (SPEAKER_CUTOFF_HZ / harmonicHz) ** 2);
   const lowPassGain = 1 / (1 + (harmonicHz / cutoffHz) ** 2);
   return (pickGain * highPassGain * lowPassGain) / harmonic;
 }
