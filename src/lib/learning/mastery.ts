@@ -3,7 +3,7 @@ import type { PositionAttempt } from "@/lib/quiz/types";
 
 /** A slower correct answer was probably counted up from the open string, not recalled. */
 const QUICK_RESPONSE_MS = 3000;
-const MASTERED_STREAK = 2;
+export const MASTERED_STREAK = 2;
 /** The cost of a wrong answer, and the cap that limits the effect of an interrupted one. */
 const MAX_COST_MS = 6000;
 /** Weight of the latest answer in `averageCostMs`. */
@@ -30,6 +30,13 @@ export interface MasteryRecord extends Position {
 }
 
 export type MasteryMap = ReadonlyMap<number, MasteryRecord>;
+
+/** Mastery as seen from one tuning at one time. */
+export interface MasteryState {
+  mastery: MasteryMap;
+  openNotes: readonly number[];
+  nowMs: number;
+}
 
 /** Returns an integer that is unique per string index, open note and fret. */
 export function getMasteryKey(position: Position & { openNote: number }): number {

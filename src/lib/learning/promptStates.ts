@@ -1,20 +1,16 @@
 import { getPositionKey } from "@/lib/music/positions";
 import type { Prompt, Question } from "@/lib/quiz/types";
 
-import { findMastery, getAnswerCostMs, isDue, isMastered, type MasteryMap } from "./mastery";
+import { findMastery, getAnswerCostMs, isDue, isMastered, type MasteryState } from "./mastery";
 
 /** Converts a distance in questions to a time, since not every answer updates `lastSeenAtMs`. */
 const NOMINAL_QUESTION_MS = 4000;
 
-export interface PromptHistory {
+export interface PromptHistory extends MasteryState {
   /** Every prompt of the quiz; must not be empty. */
   prompts: readonly Prompt[];
-  /** The answered questions of this session, in order. */
+  /** The answered questions of this session, in order; `mastery` already includes them. */
   asked: readonly Question[];
-  openNotes: readonly number[];
-  /** Already includes the answers in `asked` that count toward mastery. */
-  mastery: MasteryMap;
-  nowMs: number;
 }
 
 /** What mastery and the session show about a prompt, which is as weak as its weakest position. */
