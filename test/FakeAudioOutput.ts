@@ -23,7 +23,7 @@ export const CLICK_SOUNDS: ClickSounds = {
   accent: readSound("accent.wav"),
 };
 
-export interface Click {
+interface Click {
   index: number;
   timeMs: number;
   peak: number;

@@ -4,7 +4,7 @@ import { getDelayUntilSilenceMs, getSwitchPositionMs } from "@/lib/metronome/tra
 
 import type { AudioOutput, ClickSounds, Sound, SoundEndReason } from "./audioOutput";
 
-export interface TrackPosition {
+interface TrackPosition {
   config: MetronomeConfig;
   positionMs: number;
 }

@@ -10,7 +10,7 @@ const POLL_INTERVAL_MS = 200;
 /** About one display frame; a smaller correction is invisible and would only cause a render. */
 const MAX_ANCHOR_ERROR_MS = 15;
 
-export interface MetronomeRunListener {
+interface MetronomeRunListener {
   onAnchorChange(anchor: BeatAnchor): void;
   onSoundFailure(): void;
   onInterruption(): void;
