@@ -20,7 +20,7 @@ function getFractionalOffset(values: Float64Array, lag: number): number {
 }
 
 /** Blackman-windowed sinc interpolation. `values` is an even function of the lag. */
-function interpolateValue(values: Float64Array, lag: number): number {
+export function interpolateValue(values: Float64Array, lag: number): number {
   const firstLag = Math.floor(lag) - INTERPOLATION_RADIUS + 1;
   let sum = 0;
   let weightSum = 0;

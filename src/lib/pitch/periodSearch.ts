@@ -1,14 +1,12 @@
 import type { DifferenceFunction } from "./differenceFunction";
 import { type Dip, interpolateDip } from "./dipInterpolation";
 
-/** YIN's absolute threshold. It is above 1 - clarity so that noise cannot skip the first dip. */
+/** YIN's absolute threshold. It exceeds 1 - clarity so that noise cannot skip the first dip. */
 const DIP_THRESHOLD = 0.2;
-/** A dip between two lags can be this much deeper than its samples at the highest notes. */
-const MAX_SAMPLING_ERROR = 0.4;
-const MAX_PERIOD_MULTIPLE = 4;
-const MAX_MULTIPLE_DEPTH_RATIO = 0.3;
-const MIN_MULTIPLE_IMPROVEMENT = 0.002;
-const MAX_REFINEMENT_LAG = 160;
+/** Samples above this are not interpolated; no dip below `DIP_THRESHOLD` can lie next to them. */
+const MAX_SAMPLED_DEPTH = 0.5;
+/** About 15 ms. At longer lags vibrato blurs the dip. */
+const MAX_REFINEMENT_LAG = 170;
 
 /** Returns the dip reached by descending from `lag`, or null if it lies beyond `maxLag`. */
 export function findNearestDip({ values, maxLag }: DifferenceFunction, lag: number): Dip | null {
@@ -19,34 +17,26 @@ export function findNearestDip({ values, maxLag }: DifferenceFunction, lag: numb
   return index > maxLag ? null : interpolateDip(values, index);
 }
 
-/** Returns the first dip whose cumulative-mean-normalised depth is below `DIP_THRESHOLD`. */
+/**
+ * Returns the deepest dip within half a period of the first one whose cumulative-mean-normalised
+ * depth is below `DIP_THRESHOLD`. A strong upper partial puts side dips next to the period's.
+ */
 export function findFirstDip(difference: DifferenceFunction): Dip | null {
-  const { values, cumulativeMeans, maxLag } = difference;
-  for (let lag = 2; lag <= maxLag; lag++) {
+  const { values, cumulativeMeans } = difference;
+  let lastLag = difference.maxLag;
+  let best: Dip | null = null;
+  for (let lag = 2; lag <= lastLag; lag++) {
     const value = values[lag];
-    if (value > DIP_THRESHOLD + (MAX_SAMPLING_ERROR / lag) * 4) continue;
-    if (value >= values[lag - 1] || value > values[lag + 1]) continue;
+    if (value > MAX_SAMPLED_DEPTH || value >= values[lag - 1] || value > values[lag + 1]) continue;
     const dip = interpolateDip(values, lag);
-    if (dip.depth < DIP_THRESHOLD * cumulativeMeans[lag]) return dip;
-  }
-  return null;
-}
-
-export function findFundamentalDip(difference: DifferenceFunction, firstDip: Dip): Dip {
-  let best = firstDip;
-  for (let multiple = 2; multiple <= MAX_PERIOD_MULTIPLE; multiple++) {
-    const dip = findNearestDip(difference, firstDip.lag * multiple);
-    if (dip === null) break;
-    if (
-      dip.depth < MAX_MULTIPLE_DEPTH_RATIO * best.depth &&
-      best.depth - dip.depth > MIN_MULTIPLE_IMPROVEMENT
-    )
-      best = dip;
+    if (dip.depth >= (best?.depth ?? DIP_THRESHOLD * cumulativeMeans[lag])) continue;
+    if (best === null) lastLag = Math.min(lastLag, 1.4 * lag);
+    best = dip;
   }
   return best;
 }
 
-/** Returns the period measured over several cycles, which divides the interpolation error. */
+/** Returns the period measured over several cycles, which divides the error of a short period. */
 export function refinePeriod(difference: DifferenceFunction, dip: Dip): number {
   let period = dip.lag;
   for (let multiple = 2; multiple * period <= MAX_REFINEMENT_LAG; multiple *= 2) {

@@ -1,0 +1,40 @@
+import type { SignalHistory } from "./signalHistory";
+import { createTransientDetector } from "./transientDetector";
+
+/** About 80 ms. The pick's noise and the first periods of a low note are one attack. */
+const TRANSIENT_MERGE_LENGTH = 900;
+
+/** Splits the stream at transients, so that a window never mixes a note with what preceded it. */
+export interface Segmenter {
+  /** Examines the last `addedCount` samples; returns true if a new attack starts among them. */
+  advance(addedCount: number, notePeriod: number | null): boolean;
+  /** Returns the number of samples since the latest transient. */
+  getSegmentLength(): number;
+  /** Returns the age in samples of the first attack since the previous call, or null. */
+  takeAttackAge(): number | null;
+}
+
+export function createSegmenter(history: SignalHistory): Segmenter {
+  const findTransientAge = createTransientDetector(history);
+  let segmentLength = 0;
+  let attackAge: number | null = null;
+
+  function advance(addedCount: number, notePeriod: number | null): boolean {
+    segmentLength += addedCount;
+    if (attackAge !== null) attackAge += addedCount;
+    const transientAge = findTransientAge(addedCount, notePeriod);
+    if (transientAge === null) return false;
+    const isNewAttack = segmentLength - transientAge > TRANSIENT_MERGE_LENGTH;
+    segmentLength = transientAge;
+    if (isNewAttack) attackAge ??= transientAge;
+    return isNewAttack;
+  }
+
+  function takeAttackAge(): number | null {
+    const age = attackAge;
+    attackAge = null;
+    return age;
+  }
+
+  return { advance, getSegmentLength: () => segmentLength, takeAttackAge };
+}
