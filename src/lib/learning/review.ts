@@ -55,7 +55,7 @@ function listDistinct(values: readonly number[]): number[] {
 }
 
 /**
- * Returns the smallest setup that holds every due position, or null when none is due. A setup is
+ * Returns a setup that holds every due position, or null when none is due. A setup is
  * a region, so it can also hold other positions; the adaptive selector asks the due ones first.
  */
 export function createReviewSetup(
