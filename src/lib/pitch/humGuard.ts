@@ -12,14 +12,14 @@ const DECAY_STEP_RATIO = 0.8;
 const DECAY_TIMEOUT_SECONDS = 0.7;
 /** Interference adds up to twice its share of the power to a dip's depth; the rest is margin. */
 const DEPTH_PER_POWER_SHARE = 3;
-const MAX_HUM_DEPTH = 0.15;
+const MAX_HUM_GAIN = 0.15;
 
 export interface HumGuard {
   /** Call after each frame with its band power. */
   registerFrame(power: number, hasNote: boolean): void;
   registerAttack(): void;
   /** Returns the largest dip depth that hum can account for in a window of `power`. */
-  getHumDepth(power: number): number;
+  getHumGain(power: number): number;
   /** Call once for each clear pitch. `seconds` is the stream time. */
   isHum(frequencyHz: number, power: number, seconds: number): boolean;
 }
@@ -53,8 +53,8 @@ export function createHumGuard(): HumGuard {
     lastDecaySeconds = -Infinity;
   }
 
-  function getHumDepth(power: number): number {
-    return Math.min(MAX_HUM_DEPTH, (DEPTH_PER_POWER_SHARE * backgroundPower) / power);
+  function getHumGain(power: number): number {
+    return Math.min(MAX_HUM_GAIN, (DEPTH_PER_POWER_SHARE * backgroundPower) / power);
   }
 
   function isHum(frequencyHz: number, power: number, seconds: number): boolean {
@@ -74,5 +74,5 @@ export function createHumGuard(): HumGuard {
     return wasLastPitchHum || (isMasked && distanceCents <= PULL_RANGE_CENTS);
   }
 
-  return { registerFrame, registerAttack, getHumDepth, isHum };
+  return { registerFrame, registerAttack, getHumGain, isHum };
 }

@@ -14,7 +14,7 @@ const DISCONTINUITY_SECONDS = 0.6;
 /** Time constant of the centre pitch: it averages vibrato and follows a tuning peg. */
 const CENTER_SMOOTHING_SECONDS = 0.4;
 
-export type PitchRole = "onset" | "sustain" | "remnant";
+type PitchRole = "onset" | "sustain" | "remnant";
 
 interface Note {
   startSeconds: number;

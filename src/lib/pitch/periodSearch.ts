@@ -5,6 +5,8 @@ import { type Dip, interpolateDip } from "./dipInterpolation";
 const DIP_THRESHOLD = 0.2;
 /** Samples above this are not interpolated; no dip below `DIP_THRESHOLD` can lie next to them. */
 const MAX_SAMPLED_DEPTH = 0.5;
+/** Below 2, so that the search never reaches the first dip's multiples. */
+const SIDE_DIP_RANGE = 1.75;
 /** About 15 ms. At longer lags vibrato blurs the dip. */
 const MAX_REFINEMENT_LAG = 170;
 
@@ -18,8 +20,8 @@ export function findNearestDip({ values, maxLag }: DifferenceFunction, lag: numb
 }
 
 /**
- * Returns the deepest dip within half a period of the first one whose cumulative-mean-normalised
- * depth is below `DIP_THRESHOLD`. A strong upper partial puts side dips next to the period's.
+ * Returns the deepest dip within `SIDE_DIP_RANGE` of the first one whose cumulative-mean-normalised
+ * depth is below `DIP_THRESHOLD`. A strong upper partial puts side dips before the period's.
  */
 export function findFirstDip(difference: DifferenceFunction): Dip | null {
   const { values, cumulativeMeans } = difference;
@@ -30,7 +32,7 @@ export function findFirstDip(difference: DifferenceFunction): Dip | null {
     if (value > MAX_SAMPLED_DEPTH || value >= values[lag - 1] || value > values[lag + 1]) continue;
     const dip = interpolateDip(values, lag);
     if (dip.depth >= (best?.depth ?? DIP_THRESHOLD * cumulativeMeans[lag])) continue;
-    if (best === null) lastLag = Math.min(lastLag, 1.4 * lag);
+    if (best === null) lastLag = Math.min(lastLag, SIDE_DIP_RANGE * lag);
     best = dip;
   }
   return best;

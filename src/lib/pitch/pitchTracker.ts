@@ -1,8 +1,8 @@
+import { isDamped, isRepick } from "./envelope";
 import { createHumGuard } from "./humGuard";
 import { createNoteFollower } from "./noteFollower";
 import { createPeriodEstimator } from "./periodEstimator";
 import { getPeriodAlignedLength, getRecentPower } from "./power";
-import { isRepick } from "./repick";
 import { createSegmenter } from "./segmenter";
 import { createSignalHistory } from "./signalHistory";
 
@@ -58,6 +58,7 @@ export function createPitchTracker({ sampleRateHz }: { sampleRateHz: number }): 
   const humGuard = createHumGuard();
   const follower = createNoteFollower();
   let seconds = 0;
+  let previousPower = 0;
 
   function getNotePeriod(): number | null {
     const frequencyHz = follower.getFrequencyHz();
@@ -80,16 +81,17 @@ export function createPitchTracker({ sampleRateHz }: { sampleRateHz: number }): 
   function detectNote(power: number): Detection {
     const windowLength = Math.min(MAX_WINDOW_LENGTH, segmenter.getSegmentLength());
     if (windowLength < MIN_WINDOW_LENGTH) return createEmptyDetection(0);
-    estimator.loadWindow(samples.subarray(-windowLength));
+    estimator.loadWindow(samples.subarray(-windowLength), power);
 
     const notePeriod = getNotePeriod();
-    if (notePeriod !== null && estimator.hasPeriodEnded(notePeriod)) {
+    const hasPeriodEnded = notePeriod !== null && estimator.hasPeriodEnded(notePeriod);
+    if (hasPeriodEnded || (follower.isSustaining(seconds) && isDamped(samples, power))) {
       follower.registerDiscontinuity(seconds);
     }
     const sustainedPeriod = follower.isSustaining(seconds) ? notePeriod : null;
     const { period, clarity } = estimator.estimatePeriod(
       sustainedPeriod,
-      humGuard.getHumDepth(power),
+      humGuard.getHumGain(power),
     );
     return period === null ? createEmptyDetection(clarity) : classifyPeriod(period, clarity);
   }
@@ -101,6 +103,7 @@ export function createPitchTracker({ sampleRateHz }: { sampleRateHz: number }): 
 
     seconds += frame.length / sampleRateHz;
     if (segmenter.advance(history.appendFrame(frame), getNotePeriod())) {
+      estimator.registerAttack(previousPower);
       humGuard.registerAttack();
       follower.registerDiscontinuity(seconds);
     }
@@ -108,6 +111,7 @@ export function createPitchTracker({ sampleRateHz }: { sampleRateHz: number }): 
     const isAudible = rms >= MIN_RMS && power >= MIN_BAND_POWER;
     const detection = isAudible ? detectNote(power) : createEmptyDetection(0);
     humGuard.registerFrame(power, detection.frequencyHz !== null);
+    previousPower = power;
     return { ...detection, rms };
   }
 

@@ -15,18 +15,18 @@ export interface Segmenter {
 }
 
 export function createSegmenter(history: SignalHistory): Segmenter {
-  const findTransientAge = createTransientDetector(history);
+  const findTransients = createTransientDetector(history);
   let segmentLength = 0;
   let attackAge: number | null = null;
 
   function advance(addedCount: number, notePeriod: number | null): boolean {
     segmentLength += addedCount;
     if (attackAge !== null) attackAge += addedCount;
-    const transientAge = findTransientAge(addedCount, notePeriod);
-    if (transientAge === null) return false;
-    const isNewAttack = segmentLength - transientAge > TRANSIENT_MERGE_LENGTH;
-    segmentLength = transientAge;
-    if (isNewAttack) attackAge ??= transientAge;
+    const span = findTransients(addedCount, notePeriod);
+    if (span === null) return false;
+    const isNewAttack = segmentLength - span.firstAge > TRANSIENT_MERGE_LENGTH;
+    segmentLength = span.lastAge;
+    if (isNewAttack) attackAge ??= span.firstAge;
     return isNewAttack;
   }
 

@@ -34,6 +34,11 @@ function designBiquad(type: "lowPass" | "highPass", cutoffRatio: number, q: numb
   };
 }
 
+/** Returns the share of a partial's power that passes the high-pass. */
+export function getHighPassPowerGain(frequencyHz: number): number {
+  return 1 / (1 + (HIGH_PASS_HZ / frequencyHz) ** 4);
+}
+
 /**
  * The low-pass prevents aliasing and removes the most inharmonic partials. The high-pass removes
  * DC, rumble and the mains fundamental; a lower note keeps its period through its harmonics.

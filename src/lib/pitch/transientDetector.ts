@@ -17,11 +17,14 @@ const MIN_RESIDUAL_SHARE = 0.05;
 const MAX_BLOCK_COUNT = 54;
 const NO_PREDICTION_LAG = 0;
 
-/**
- * Returns the number of samples since the end of the latest transient block among the last
- * `addedCount` samples, or null. `period` is that of the sounding note, if there is one.
- */
-type FindTransientAge = (addedCount: number, period: number | null) => number | null;
+/** Samples since the end of the first and of the last transient block. */
+interface TransientSpan {
+  firstAge: number;
+  lastAge: number;
+}
+
+/** Examines the last `addedCount` samples. `period` is that of the latest note, if there is one. */
+type FindTransients = (addedCount: number, period: number | null) => TransientSpan | null;
 
 /** Returns the multiple of `period`, one to two blocks long, that is nearest to an integer. */
 function getPredictionLag(period: number): number {
@@ -45,7 +48,7 @@ function getLookbackMaximum(values: Float64Array, blockIndex: number): number {
  * A transient is a jump in energy, or in the residual of predicting the signal from its previous
  * periods. The residual reveals a new note that is no louder than the one before it.
  */
-export function createTransientDetector({ samples }: SignalHistory): FindTransientAge {
+export function createTransientDetector({ samples }: SignalHistory): FindTransients {
   // Index 0 is the newest block.
   const energies = new Float64Array(MAX_BLOCK_COUNT);
   const residuals = new Float64Array(MAX_BLOCK_COUNT);
@@ -85,9 +88,13 @@ export function createTransientDetector({ samples }: SignalHistory): FindTransie
     for (let index = 0; index < addedBlockCount + contextCount; index++) {
       measureBlock(index, predictionLag);
     }
+    let span: TransientSpan | null = null;
     for (let index = 0; index < addedBlockCount; index++) {
-      if (isTransient(index)) return index * BLOCK_LENGTH;
+      if (!isTransient(index)) continue;
+      const age = index * BLOCK_LENGTH;
+      span ??= { firstAge: age, lastAge: age };
+      span.firstAge = age;
     }
-    return null;
+    return span;
   };
 }
