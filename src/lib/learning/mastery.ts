@@ -2,7 +2,7 @@ import { getPositionKey, type Position } from "@/lib/music/positions";
 import type { PositionAttempt } from "@/lib/quiz/types";
 
 /** A slower correct answer was probably counted up from the open string, not recalled. */
-const QUICK_RESPONSE_MS = 3000;
+export const QUICK_RESPONSE_MS = 3000;
 export const MASTERED_STREAK = 2;
 /** The cost of a wrong answer, and the cap that limits the effect of an interrupted one. */
 const MAX_COST_MS = 6000;

@@ -1,12 +1,17 @@
 import { createRange } from "@/lib/arrays";
 import { getPitchClass, isNatural, SEMITONES_PER_OCTAVE } from "@/lib/music/notes";
-import { getMidiAt, getPitchClassAt, OCTAVE_FRET, type Position } from "@/lib/music/positions";
+import {
+  getMidiAt,
+  getPitchClassAt,
+  OCTAVE_FRET,
+  type Position,
+  SINGLE_INLAY_FRETS,
+} from "@/lib/music/positions";
 
 import type { LessonContent, LessonTip } from "./lessonTypes";
 
 const PITCH_CLASS_E = 4;
 const PITCH_CLASS_B = 11;
-const MARKER_FRETS = [3, 5, 7, 9, 15, 17, 19, 21];
 const BLACK_KEY_GROUPS = [
   [6, 8, 10],
   [1, 3],
@@ -107,7 +112,7 @@ export function createMarkerFretsTip(
   { strings: [string], fretFrom, fretTo }: LessonContent,
   openNotes: readonly number[],
 ): LessonTip | undefined {
-  const frets = MARKER_FRETS.filter(
+  const frets = SINGLE_INLAY_FRETS.filter(
     (fret) =>
       fret >= fretFrom && fret <= fretTo && isNatural(getPitchClassAt(openNotes, { string, fret })),
   );

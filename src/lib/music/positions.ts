@@ -4,6 +4,8 @@ import { getPitchClass } from "./notes";
 
 export const MAX_FRET = 24;
 export const OCTAVE_FRET = 12;
+export const SINGLE_INLAY_FRETS = [3, 5, 7, 9, 15, 17, 19, 21];
+export const DOUBLE_INLAY_FRETS = [OCTAVE_FRET, MAX_FRET];
 
 /** `string` is the physical index from 1 (thinnest); `fret` 0 is the open string. */
 export interface Position {

@@ -19,9 +19,9 @@ export function gradeSelection({ expectedPositions }: Prompt, answer: GivenAnswe
   };
 }
 
-/** Returns the pitch class of a Fret to Note answer, or null for any other answer. */
+/** Returns the pitch class of a Fret to Note answer, or null if it names no note. */
 export function getAnsweredPitchClass(answer: GivenAnswer): number | null {
-  return typeof answer === "string" ? parseSharpName(answer) : null;
+  return typeof answer === "string" && answer !== "" ? parseSharpName(answer) : null;
 }
 
 export function gradeAnswer(prompt: Prompt, answer: GivenAnswer): boolean {

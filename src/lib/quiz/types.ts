@@ -31,8 +31,9 @@ export interface Prompt {
 }
 
 /**
- * A note name with "sharp" naming in Fret to Note, the selected positions in Note to Frets, or
- * null when a play-along question timed out with no note detected.
+ * A note name with "sharp" naming in Fret to Note, or the selected positions in Note to Frets.
+ * After a play-along timeout it is null if no note was detected, and "" if the only note detected
+ * was the target, out of tune or too short.
  */
 export type GivenAnswer = string | Position[] | null;
 
