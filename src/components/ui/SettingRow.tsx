@@ -1,0 +1,83 @@
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, Switch, View } from "react-native";
+
+import { useLayout } from "@/hooks/useLayout";
+import { useHaptics } from "@/hooks/useSystem";
+import { spacing } from "@/themes/theme";
+import { useColors } from "@/themes/useTheme";
+
+import { AppText } from "./AppText";
+import { SegmentedPicker, type SegmentedPickerProps } from "./SegmentedPicker";
+
+interface SettingRowProps {
+  label: string;
+  description?: string;
+  children: ReactNode;
+}
+
+/** A label beside its control. The control wraps below when both do not fit. */
+export function SettingRow({ label, description, children }: SettingRowProps): ReactElement {
+  return (
+    <View style={styles.row}>
+      <View style={styles.label}>
+        <AppText>{label}</AppText>
+        {description !== undefined && (
+          <AppText variant="caption" color="secondaryText">
+            {description}
+          </AppText>
+        )}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+export function SegmentedRow<Value extends string | number>({
+  label,
+  ...pickerProps
+}: SegmentedPickerProps<Value> & { label: string }): ReactElement {
+  const { isNarrow } = useLayout();
+  return (
+    <SettingRow label={label}>
+      <SegmentedPicker width={isNarrow ? 160 : 200} {...pickerProps} />
+    </SettingRow>
+  );
+}
+
+interface SwitchRowProps extends Omit<SettingRowProps, "children"> {
+  value: boolean;
+  onChange: (value: boolean) => void;
+}
+
+export function SwitchRow({ value, onChange, ...props }: SwitchRowProps): ReactElement {
+  const colors = useColors();
+  const playHaptic = useHaptics();
+  return (
+    <SettingRow {...props}>
+      <Switch
+        aria-label={props.label}
+        value={value}
+        onValueChange={(nextValue) => {
+          onChange(nextValue);
+          playHaptic("tap");
+        }}
+        hitSlop={spacing.sm}
+        trackColor={{ false: colors.fret, true: colors.switchOn }}
+        thumbColor={colors.thumb}
+      />
+    </SettingRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    gap: spacing.sm,
+    minHeight: 56,
+    paddingVertical: 6,
+    alignContent: "center",
+  },
+  label: { flexGrow: 1, flexBasis: 80 },
+});
