@@ -14,7 +14,7 @@ const PHONE_CSS = `
   div:has(> input[role=switch]) { width: 51px !important; height: 31px !important }
   div:has(> input[role=switch]) > div:first-child { height: 100% !important; border-radius: 16px !important }
   div:has(> input[role=switch]) > div:nth-child(2) {
-    width: 27px !important; height: 27px !important; margin-left: 2px !important;
+    top: 2px; width: 27px !important; height: 27px !important; margin-left: 2px !important;
     background: #fff !important; box-shadow: 0 1px 3px #0004 !important }
   div:has(> input[role=switch]:checked) > div:nth-child(2) { margin-left: -29px !important }
 `;

@@ -10,6 +10,8 @@ export const EXPO_ENVIRONMENT = {
   EXPO_NO_TELEMETRY: "1",
   EXPO_UNSTABLE_HEADLESS: "1",
   BROWSER: "none",
+  // Turns off file watching, so that an edit does not reload the page during a run.
+  CI: "1",
 };
 
 async function findFreePort(): Promise<number> {

@@ -27,7 +27,7 @@ export function AnswerMethodRow({
         value={answerMethod}
         getLabel={(method) => t(`common.answerMethod.${method}`)}
         onChange={selectAnswerMethod}
-        isDisabled={isPlayAlongDenied}
+        disabledValue={isPlayAlongDenied ? "play" : undefined}
       />
       {isPlayAlongDenied && (
         <View style={styles.notice}>

@@ -1,4 +1,5 @@
 import type { ReactElement } from "react";
+import { Text } from "react-native";
 
 import { useNoteNames } from "@/hooks/useNoteNames";
 import { getOctave, getPitchClass } from "@/lib/music/notes";
@@ -29,7 +30,7 @@ export function NoteLabel({
   const name = noteNames.formatPitchClass(getPitchClass(note));
   const { fontSize, lineHeight } = typography[variant];
   const hasTwoSpellings = name.includes("/");
-  const nameSize = hasTwoSpellings ? Math.max(fontSize * 0.6, 12) : fontSize;
+  const nameSize = hasTwoSpellings ? Math.max(fontSize * 0.6, 13) : fontSize;
   const hasTwoLines = isStacked && hasTwoSpellings;
   return (
     <AppText
@@ -46,14 +47,7 @@ export function NoteLabel({
     >
       {hasTwoLines ? name.replace("/", "\n") : name}
       {hasOctave && (
-        <AppText
-          variant={variant}
-          color={color}
-          maxFontSizeMultiplier={1}
-          style={{ fontSize: Math.max(fontSize * 0.4, 12) }}
-        >
-          {getOctave(note)}
-        </AppText>
+        <Text style={{ fontSize: Math.max(fontSize * 0.4, 12) }}>{getOctave(note)}</Text>
       )}
     </AppText>
   );

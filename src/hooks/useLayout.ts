@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { MAX_CONTENT_WIDTH, spacing } from "@/themes/theme";
 
 const SHORT_SCREEN_HEIGHT = 680;
+const TALL_SCREEN_HEIGHT = 1000;
 const NARROW_CONTENT_WIDTH = 330;
 const LARGE_FONT_SCALE = 1.3;
 
@@ -16,6 +17,7 @@ interface Layout {
   cardWidth: number;
   /** The window height without the system bars. */
   safeHeight: number;
+  heightClass: "short" | "regular" | "tall";
   isShort: boolean;
   isNarrow: boolean;
   isLargeText: boolean;
@@ -28,12 +30,15 @@ export function useLayout(): Layout {
   const fullWidth = width - insets.left - insets.right - 2 * spacing.lg;
   const contentWidth = Math.min(fullWidth, MAX_CONTENT_WIDTH);
   const safeHeight = height - insets.top - insets.bottom;
+  const isShort = safeHeight < SHORT_SCREEN_HEIGHT;
+  const isTall = safeHeight > TALL_SCREEN_HEIGHT;
   return {
     fullWidth,
     contentWidth,
     cardWidth: contentWidth - 2 * (spacing.lg + 1),
     safeHeight,
-    isShort: safeHeight < SHORT_SCREEN_HEIGHT,
+    heightClass: isShort ? "short" : isTall ? "tall" : "regular",
+    isShort,
     isNarrow: contentWidth < NARROW_CONTENT_WIDTH,
     isLargeText: fontScale > LARGE_FONT_SCALE,
   };

@@ -17,6 +17,7 @@ const lightColors = {
   warning: "#b45309",
   indigo: "#5856d6",
   blue: "#0369d0",
+  orange: "#c96400",
   segment: "#ffffff",
   thumb: "#ffffff",
   switchOn: "#34c759",
@@ -44,6 +45,7 @@ const darkColors: Colors = {
   warning: "#fbbf24",
   indigo: "#9391ff",
   blue: "#4da6ff",
+  orange: "#ff9f0a",
   segment: "#636366",
   thumb: "#ffffff",
   switchOn: "#34c759",
@@ -69,7 +71,7 @@ export const shadows = {
 
 export const MIN_TOUCH_SIZE = 44;
 /** Content is centred at this width on tablets. */
-export const MAX_CONTENT_WIDTH = 640;
+export const MAX_CONTENT_WIDTH = 720;
 export const SELECTION_SPRING = { duration: 320, dampingRatio: 0.6 };
 
 export const fonts = {

@@ -44,6 +44,16 @@ export interface MarkerSpec extends Position {
   label?: string;
 }
 
+/** Static markers can be adjacent and stay inside their cell; the others may overflow it. */
+function getMarkerSize({ fretSpacing, stringSpacing }: Geometry, isStatic: boolean): number {
+  const cellSize = Math.min(fretSpacing, stringSpacing);
+  return clamp(
+    cellSize - 6,
+    isStatic ? Math.min(cellSize - 1, 28) : Math.min(cellSize + 5, 30),
+    44,
+  );
+}
+
 export const Marker = memo(function Marker({
   geometry,
   kind,
@@ -52,10 +62,12 @@ export const Marker = memo(function Marker({
 }: MarkerSpec & { geometry: Geometry }): ReactElement {
   const colors = useColors();
   const { background, foreground, icon }: Appearance = APPEARANCES[kind];
-  const size = clamp(Math.min(geometry.fretSpacing, geometry.stringSpacing) - 6, 26, 40);
+  // A board can hold 200 notes, so only the kinds that respond to the player are animated.
+  const isStatic = kind === "note" || kind === "root" || kind === "mastered";
+  const size = getMarkerSize(geometry, isStatic);
   const { x, y } = getPoint(geometry, position);
   const lines = label?.split("/") ?? [];
-  const fontSize = size * (lines.length > 1 ? 0.35 : 0.45);
+  const fontSize = size * (lines.length > 1 ? 0.36 : 0.48);
 
   const circle = (
     <View
@@ -82,8 +94,6 @@ export const Marker = memo(function Marker({
     </View>
   );
 
-  // A board can hold 200 notes, so only the kinds that respond to the player are animated.
-  const isStatic = kind === "note" || kind === "root" || kind === "mastered";
   return (
     <View
       aria-hidden

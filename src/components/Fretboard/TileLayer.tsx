@@ -10,10 +10,11 @@ import { type Geometry, getBoardSize, getFrame, getPoint } from "./geometry";
 const TILE_GAP = 3;
 
 /** 0 is untried and 1 to 3 are increasingly strong. "weak" is flagged with an exclamation mark. */
-export type TileLevel = 0 | 1 | 2 | 3 | "weak";
+export type TileLevel = 0 | 1 | 2 | 3 | "weak" | "suggested";
 
 export function getTileColor(level: TileLevel, colors: Colors): string {
   if (level === 0) return "none";
+  if (level === "suggested") return colors.accent;
   if (level === "weak") return applyOpacity(colors.warning, 0.2);
   return applyOpacity(colors.success, [0.3, 0.62, 1][level - 1]);
 }

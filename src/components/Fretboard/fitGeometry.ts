@@ -8,7 +8,7 @@ export const LABEL_SIZE = 22;
 /** Space at both ends of the board for markers that are wider than their cell. */
 export const BOARD_PADDING = 4;
 const MIN_TAPPABLE_SPACING = 40;
-const MAX_SPACING = 60;
+const MAX_SPACING = 72;
 const MIN_DISPLAYED_FRET_COUNT = 6;
 const MAX_FITTED_FRET_COUNT = OCTAVE_FRET + 1;
 

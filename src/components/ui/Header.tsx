@@ -11,6 +11,7 @@ import { ChevronLeftIcon } from "./icons";
 
 interface HeaderProps {
   title: string;
+  subtitle?: string;
   /** Defaults to a back button. */
   leading?: ReactNode;
   trailing?: ReactNode;
@@ -28,19 +29,34 @@ export function BackButton(): ReactElement {
   );
 }
 
-export function Header({ title, leading = <BackButton />, trailing }: HeaderProps): ReactElement {
+export function Header({
+  title,
+  subtitle,
+  leading = <BackButton />,
+  trailing,
+}: HeaderProps): ReactElement {
   return (
     <View style={styles.header}>
       {leading}
-      <AppText variant="headline" role="heading" isCentered style={styles.title}>
-        {title}
-      </AppText>
+      <View style={styles.title}>
+        <AppText variant="headline" role="heading" isCentered>
+          {title}
+        </AppText>
+        {subtitle !== undefined && (
+          <AppText variant="caption" color="secondaryText" isCentered>
+            {subtitle}
+          </AppText>
+        )}
+      </View>
       <View style={styles.trailing}>{trailing}</View>
     </View>
   );
 }
 
-export function LargeHeader({ title, trailing }: Omit<HeaderProps, "leading">): ReactElement {
+export function LargeHeader({
+  title,
+  trailing,
+}: Pick<HeaderProps, "title" | "trailing">): ReactElement {
   return (
     <View style={styles.header}>
       <AppText variant="largeTitle" role="heading" style={styles.title}>

@@ -21,18 +21,18 @@ export interface SegmentedPickerProps<Value> {
   value: Value;
   getLabel: (value: Value) => string;
   onChange: (value: Value) => void;
-  isDisabled?: boolean;
+  disabledValue?: Value;
   /** Defaults to the width of the parent. */
   width?: number;
 }
 
-/** A native segmented control. With large text, which it cannot fit, it becomes wrapping chips. */
+/** A native segmented control, or chips for what it cannot do: large text and a disabled value. */
 export function SegmentedPicker<Value extends string | number>({
   values,
   value,
   getLabel,
   onChange,
-  isDisabled = false,
+  disabledValue,
   width,
 }: SegmentedPickerProps<Value>): ReactElement {
   const colors = useColors();
@@ -41,14 +41,14 @@ export function SegmentedPicker<Value extends string | number>({
   const { isLargeText, isNarrow } = useLayout();
   const labels = values.map(getLabel);
 
-  if (isLargeText) {
+  if (isLargeText || disabledValue !== undefined) {
     return (
       <View role="radiogroup" style={styles.chips}>
         {values.map((option, index) => (
           <Chip
             key={option}
             label={labels[index]}
-            disabled={isDisabled}
+            disabled={option === disabledValue}
             isSelected={option === value}
             onPress={() => onChange(option)}
           />
@@ -73,7 +73,6 @@ export function SegmentedPicker<Value extends string | number>({
         playHaptic("tap");
         onChange(values[nativeEvent.selectedSegmentIndex]);
       }}
-      enabled={!isDisabled}
       appearance={colorScheme}
       backgroundColor={colors.fill}
       tintColor={colors.segment}
@@ -88,5 +87,5 @@ export function SegmentedPicker<Value extends string | number>({
 const styles = StyleSheet.create({
   control: { height: MIN_TOUCH_SIZE, borderRadius: MIN_TOUCH_SIZE / 2 },
   slider: { borderRadius: radius.pill },
-  chips: { width: "100%", flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
+  chips: { maxWidth: "100%", flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
 });

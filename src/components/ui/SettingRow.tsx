@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from "react";
-import { StyleSheet, Switch, View } from "react-native";
+import { StyleSheet, Switch, useWindowDimensions, View } from "react-native";
 
 import { useLayout } from "@/hooks/useLayout";
 import { useHaptics } from "@/hooks/useSystem";
@@ -9,6 +9,9 @@ import { useColors } from "@/themes/useTheme";
 import { AppText } from "./AppText";
 import { SegmentedPicker, type SegmentedPickerProps } from "./SegmentedPicker";
 
+/** The longest word of any label fits in this width at the default text size. */
+const MIN_LABEL_WIDTH = 88;
+
 interface SettingRowProps {
   label: string;
   description?: string;
@@ -17,9 +20,10 @@ interface SettingRowProps {
 
 /** A label beside its control. The control wraps below when both do not fit. */
 export function SettingRow({ label, description, children }: SettingRowProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
   return (
     <View style={styles.row}>
-      <View style={styles.label}>
+      <View style={[styles.label, { flexBasis: MIN_LABEL_WIDTH * fontScale }]}>
         <AppText>{label}</AppText>
         {description !== undefined && (
           <AppText variant="caption" color="secondaryText">
@@ -39,7 +43,7 @@ export function SegmentedRow<Value extends string | number>({
   const { isNarrow } = useLayout();
   return (
     <SettingRow label={label}>
-      <SegmentedPicker width={isNarrow ? 160 : 200} {...pickerProps} />
+      <SegmentedPicker width={isNarrow ? 156 : 200} {...pickerProps} />
     </SettingRow>
   );
 }
@@ -79,5 +83,5 @@ const styles = StyleSheet.create({
     paddingVertical: 6,
     alignContent: "center",
   },
-  label: { flexGrow: 1, flexBasis: 80 },
+  label: { flexGrow: 1 },
 });

@@ -13,7 +13,7 @@ import { LayersIcon, RotateCwSquareIcon } from "@/components/ui/icons";
 import { ListRow } from "@/components/ui/ListRow";
 import { Screen, ScreenBody, ScreenFooter } from "@/components/ui/Screen";
 import { SegmentedPicker } from "@/components/ui/SegmentedPicker";
-import { Column, Row } from "@/components/ui/Stack";
+import { Column, Row, Spacer } from "@/components/ui/Stack";
 import { useAppContext } from "@/hooks/useAppContext";
 import { useNoteNames } from "@/hooks/useNoteNames";
 import { getPatternDegrees, type PatternId } from "@/lib/music/patterns";
@@ -93,14 +93,16 @@ export function ExploreScreen({ navigation }: ScreenProps<"Explore">): ReactElem
         )
       }
     >
-      <ScreenBody>
+      <ScreenBody hasFooter={!isLandscape}>
         {!isLandscape && labelPicker}
-        <ExploreBoard
-          root={root}
-          degrees={degrees}
-          labelMode={labelMode}
-          isLandscape={isLandscape}
-        />
+        <Spacer gap="md">
+          <ExploreBoard
+            root={root}
+            degrees={degrees}
+            labelMode={labelMode}
+            isLandscape={isLandscape}
+          />
+        </Spacer>
         {!isLandscape && (
           <>
             <ListCard>

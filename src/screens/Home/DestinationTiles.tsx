@@ -64,7 +64,7 @@ export function DestinationTiles({
       <Tile
         route="Metronome"
         icon={MetronomeIcon}
-        color="warning"
+        color="orange"
         title={t("metronome.title")}
         detail={t("home.metronomeDetail", { bpm })}
       />
@@ -96,12 +96,16 @@ interface TileProps {
 
 function Tile({ route, icon, color, title, detail }: TileProps): ReactElement {
   const navigation = useNavigation();
-  const { isNarrow } = useLayout();
+  const { isNarrow, heightClass } = useLayout();
   return (
     <TouchableCard
       label={`${title}, ${detail}`}
       onPress={() => navigation.navigate(route)}
-      style={[styles.tile, isNarrow && styles.narrowTile]}
+      style={[
+        styles.tile,
+        isNarrow && styles.narrowTile,
+        heightClass === "tall" && styles.tallTile,
+      ]}
     >
       <IconBadge glyph={icon} color={color} size={isNarrow ? 32 : 44} />
       <Column isFlexible>
@@ -123,5 +127,6 @@ const styles = StyleSheet.create({
     padding: spacing.md,
     paddingRight: spacing.xs,
   },
+  tallTile: { minHeight: 140, gap: spacing.lg, paddingLeft: spacing.xl },
   narrowTile: { gap: spacing.sm, paddingLeft: 10 },
 });

@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { fitMiniatureGeometry } from "@/components/Fretboard/fitGeometry";
-import { TileLayer } from "@/components/Fretboard/TileLayer";
+import { TileLayer, type TileLevel } from "@/components/Fretboard/TileLayer";
 import { useGeometry } from "@/components/Fretboard/useGeometry";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
@@ -17,7 +17,14 @@ import { useLayout } from "@/hooks/useLayout";
 import type { LessonPath } from "@/hooks/useLessonPath";
 import { useActiveTuning } from "@/hooks/usePreferences";
 import { findMastery, getMasteryLevel, isMastered } from "@/lib/learning/mastery";
-import { listPositions, listStrings, MAX_FRET, OCTAVE_FRET } from "@/lib/music/positions";
+import {
+  includesPosition,
+  listPositions,
+  listStrings,
+  MAX_FRET,
+  OCTAVE_FRET,
+  type Position,
+} from "@/lib/music/positions";
 import type { SessionScore, SessionSummary } from "@/lib/progress/sessionSummary";
 import { formatPercent } from "@/locales/format";
 
@@ -31,7 +38,7 @@ export function PracticeCard({
 }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { cardWidth, isLargeText } = useLayout();
+  const { cardWidth, isNarrow, isLargeText } = useLayout();
   const { stringCount, openNotes } = useActiveTuning();
   const {
     recommended,
@@ -58,11 +65,16 @@ export function PracticeCard({
   });
   const isFirstUse = answeredCount === 0 && masteredPositions.length === 0;
 
+  function getTileLevel(position: Position): TileLevel {
+    if (isFirstUse && includesPosition(recommended.lesson.positions, position)) return "suggested";
+    return getMasteryLevel(findMastery(mastery, openNotes, position));
+  }
+
   return (
     <Card>
       {isFirstUse ? (
         <Column>
-          <AppText variant="heading">{t("home.welcomeTitle")}</AppText>
+          <AppText variant={isNarrow ? "headline" : "heading"}>{t("home.welcomeTitle")}</AppText>
           <AppText variant="caption" color="secondaryText">
             {t("home.welcomeMessage")}
           </AppText>
@@ -79,10 +91,7 @@ export function PracticeCard({
         </Row>
       )}
       <View accessible role="img" aria-label={t("home.mapSummary", counts)}>
-        <TileLayer
-          geometry={geometry}
-          getLevel={(position) => getMasteryLevel(findMastery(mastery, openNotes, position))}
-        />
+        <TileLayer geometry={geometry} getLevel={getTileLevel} />
       </View>
       <Grid columnCount={isFirstUse && !isLargeText ? 2 : 1}>
         {isFirstUse && (

@@ -1,7 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { AppText } from "@/components/ui/AppText";
 import { ListCard } from "@/components/ui/Card";
 import { Header } from "@/components/ui/Header";
 import { IconBadge } from "@/components/ui/Icon";
@@ -25,16 +24,13 @@ export function LearnScreen(): ReactElement {
   // Reviews are tapped: playing a marked position, or a shared pitch, cannot renew mastery.
   const reviewSetup = createReviewSetup(masteryState, useSetting("lessonMode"), "tap");
   return (
-    <Screen header={<Header title={t("learn.title")} />}>
+    <Screen header={<Header title={t("learn.title")} subtitle={tuning.name} />}>
       <ScreenBody>
-        <AppText variant="caption" color="secondaryText" isCentered>
-          {t("learn.subtitle", { name: tuning.name })}
-        </AppText>
         <Section title={t("learn.upNext")}>
           {reviewSetup && (
             <ListCard>
               <ListRow
-                leading={<IconBadge glyph={CalendarCheckIcon} color="warning" />}
+                leading={<IconBadge glyph={CalendarCheckIcon} color="orange" />}
                 title={t("learn.review")}
                 subtitle={t("learn.reviewDetail", { count: dueCount })}
                 onPress={() => startQuiz({ tuning, setup: reviewSetup, lessonId: null })}

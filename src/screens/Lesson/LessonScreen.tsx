@@ -1,10 +1,11 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useCallback } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { AnswerMethodRow } from "@/components/AnswerMethodRow";
-import { fitDisplayGeometry } from "@/components/Fretboard/fitGeometry";
+import { fitDisplayGeometry, type FitOptions } from "@/components/Fretboard/fitGeometry";
 import { Fretboard } from "@/components/Fretboard/Fretboard";
+import type { Geometry } from "@/components/Fretboard/geometry";
 import type { MarkerSpec } from "@/components/Fretboard/Marker";
 import { useGeometry } from "@/components/Fretboard/useGeometry";
 import { ModePicker } from "@/components/ModePicker";
@@ -32,12 +33,14 @@ import { formatLessonTitle, formatTip } from "@/locales/lessonText";
 import type { ScreenProps } from "@/navigation/routes";
 import { spacing } from "@/themes/theme";
 
-const STRING_SPACING = 32;
+const STRING_SPACINGS = { short: 26, regular: 32, tall: 64 };
+/** Narrower frets would make the note names too small to study, so the board scrolls instead. */
+const MIN_FRET_SPACINGS = { sharp: 24, flat: 24, both: 32 };
 
 export function LessonScreen({ route }: ScreenProps<"Lesson">): ReactElement {
   const { t } = useTranslation();
   const { preferences } = useAppContext();
-  const { contentWidth } = useLayout();
+  const { contentWidth, heightClass } = useLayout();
   const startQuiz = useStartQuiz();
   const tuning = useActiveTuning();
   const { stringCount, openNotes } = tuning;
@@ -48,11 +51,21 @@ export function LessonScreen({ route }: ScreenProps<"Lesson">): ReactElement {
   const { entries, recommended, masteryState } = useLessonPath();
   const { lesson, number, progress } =
     entries.find((entry) => entry.lesson.id === route.params.lessonId) ?? recommended;
-  const geometry = useGeometry(fitDisplayGeometry, {
+  const fitGeometry = useCallback(
+    (options: FitOptions): Geometry => {
+      const fitted = fitDisplayGeometry(options);
+      return {
+        ...fitted,
+        fretSpacing: Math.max(fitted.fretSpacing, MIN_FRET_SPACINGS[noteNaming]),
+      };
+    },
+    [noteNaming],
+  );
+  const geometry = useGeometry(fitGeometry, {
     ...lesson,
     stringCount,
     width: contentWidth,
-    height: (stringCount + 1) * STRING_SPACING,
+    height: (stringCount + 1) * STRING_SPACINGS[heightClass],
   });
 
   const markers = lesson.positions.map((position): MarkerSpec => ({
@@ -74,7 +87,7 @@ export function LessonScreen({ route }: ScreenProps<"Lesson">): ReactElement {
 
   return (
     <Screen header={<Header title={t("learn.lessonNumber", { number })} />}>
-      <ScreenBody>
+      <ScreenBody hasFooter>
         <Column>
           <AppText variant="title" role="heading">
             {formatLessonTitle(lesson, openNotes, noteNaming)}
@@ -98,7 +111,7 @@ export function LessonScreen({ route }: ScreenProps<"Lesson">): ReactElement {
             />
           )}
           <ListRow
-            leading={<IconBadge glyph={LightbulbIcon} color="warning" />}
+            leading={<IconBadge glyph={LightbulbIcon} color="orange" />}
             title={t("lesson.tipTitle")}
             subtitle={formatTip(lesson.tip, noteNaming)}
           />

@@ -58,7 +58,7 @@ export function MetronomeScreen(): ReactElement {
 
   return (
     <Screen header={<Header title={t("metronome.title")} />}>
-      <ScreenBody>
+      <ScreenBody hasFooter>
         {isSoundUnavailable && (
           <Notice icon={VolumeXIcon} message={t("metronome.soundUnavailable")} />
         )}

@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { memo, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, FlatList, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { AppText } from "@/components/ui/AppText";
 import { TextButton } from "@/components/ui/Button";
@@ -30,6 +31,7 @@ export function SessionList({
   const { t } = useTranslation();
   const styles = useStyles();
   const colors = useColors();
+  const { bottom } = useSafeAreaInsets();
   const { sessions, isLoading, hasFailure, loadNextArchive, retryFailedArchives } =
     useSessionPages(filter);
   return (
@@ -39,7 +41,7 @@ export function SessionList({
       initialNumToRender={6}
       windowSize={7}
       onEndReached={loadNextArchive}
-      contentContainerStyle={styles.list}
+      contentContainerStyle={[styles.list, { paddingBottom: bottom + spacing.md }]}
       ListHeaderComponent={
         <Column gap="md">
           {children}
@@ -112,7 +114,7 @@ const SessionRow = memo(function SessionRow({ session }: { session: Session }): 
 });
 
 const useStyles = createStyleHook((colors) => ({
-  list: { padding: spacing.lg, paddingTop: spacing.xs },
+  list: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
   segment: {
     paddingHorizontal: spacing.lg,
     backgroundColor: colors.card,

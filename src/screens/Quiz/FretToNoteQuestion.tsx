@@ -23,7 +23,7 @@ import type { PlayAlongStore } from "./usePlayAlong";
 import { useQuizGeometry } from "./useQuizGeometry";
 
 /** The height of the prompt, the feedback line, the keypad or readout, and the gaps between them. */
-const RESERVED_HEIGHT = { short: 302, regular: 440 };
+const RESERVED_HEIGHT = { short: 302, regular: 440, tall: 600 };
 
 export function FretToNoteQuestion({
   run,
@@ -32,13 +32,9 @@ export function FretToNoteQuestion({
   playAlong,
 }: QuestionProps & { playAlong: PlayAlongStore | null }): ReactElement {
   const { t } = useTranslation();
-  const { isShort } = useLayout();
+  const { isShort, heightClass } = useLayout();
   const noteNames = useNoteNames();
-  const board = useQuizGeometry(
-    fitDisplayGeometry,
-    run.session,
-    RESERVED_HEIGHT[isShort ? "short" : "regular"],
-  );
+  const board = useQuizGeometry(fitDisplayGeometry, run.session, RESERVED_HEIGHT[heightClass]);
   const feedback = getFeedback(quiz);
   const [position] = quiz.prompt.expectedPositions;
   const title = t("common.position", { ...position });
@@ -66,8 +62,13 @@ export function FretToNoteQuestion({
         </Spacer>
         <Fretboard {...board} markers={[marker]} focusFret={position.fret} focusKey={quiz.index} />
         <Spacer isCentered>
-          {playAlong && <PlayAlongReadout store={playAlong} feedback={feedback} />}
-          <NoteFeedback feedback={feedback} />
+          {playAlong ? (
+            <PlayAlongReadout store={playAlong} feedback={feedback}>
+              <NoteFeedback feedback={feedback} />
+            </PlayAlongReadout>
+          ) : (
+            <NoteFeedback feedback={feedback} />
+          )}
         </Spacer>
       </ScreenBody>
       <ScreenFooter>

@@ -15,6 +15,7 @@ import type { Question } from "@/lib/quiz/types";
 import { radius, spacing } from "@/themes/theme";
 import { useColors } from "@/themes/useTheme";
 
+const KEY_HEIGHTS = { short: 48, regular: 62, tall: 88 };
 const KEY_STATES = {
   idle: { background: "fill", foreground: "text", icon: null },
   inactive: { background: "fill", foreground: "secondaryText", icon: null },
@@ -29,7 +30,7 @@ interface NoteKeypadProps {
 
 export function NoteKeypad({ feedback, onPress }: NoteKeypadProps): ReactElement {
   const { formatPitchClass } = useNoteNames();
-  const { isShort } = useLayout();
+  const { isShort, heightClass } = useLayout();
 
   function getKeyState(pitchClass: number): keyof typeof KEY_STATES {
     if (!feedback) return "idle";
@@ -44,7 +45,7 @@ export function NoteKeypad({ feedback, onPress }: NoteKeypadProps): ReactElement
           key={pitchClass}
           label={formatPitchClass(pitchClass)}
           state={getKeyState(pitchClass)}
-          height={isShort ? 48 : 62}
+          height={KEY_HEIGHTS[heightClass]}
           onPress={() => onPress(pitchClass)}
         />
       ))}

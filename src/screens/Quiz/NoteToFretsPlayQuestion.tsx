@@ -25,7 +25,7 @@ import type { PlayAlongStore } from "./usePlayAlong";
 import { useQuizGeometry } from "./useQuizGeometry";
 
 /** The height of the title, the readout, the footer and the gaps between them. */
-const RESERVED_HEIGHT = { short: 302, regular: 420 };
+const RESERVED_HEIGHT = { short: 302, regular: 420, tall: 600 };
 
 export function NoteToFretsPlayQuestion({
   run,
@@ -34,13 +34,9 @@ export function NoteToFretsPlayQuestion({
   playAlong,
 }: QuestionProps & { playAlong: PlayAlongStore }): ReactElement {
   const { t } = useTranslation();
-  const { isShort } = useLayout();
+  const { isShort, heightClass } = useLayout();
   const { formatNote, formatPitchClass } = useNoteNames();
-  const board = useQuizGeometry(
-    fitDisplayGeometry,
-    run.session,
-    RESERVED_HEIGHT[isShort ? "short" : "regular"],
-  );
+  const board = useQuizGeometry(fitDisplayGeometry, run.session, RESERVED_HEIGHT[heightClass]);
   const matchedMidis = useStore(playAlong, (state) => state.matchedMidis);
   const { prompt } = quiz;
   const { openNotes } = run.session;

@@ -1,11 +1,13 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
 import { StorageNotice } from "@/components/StorageNotice";
 import { AppText } from "@/components/ui/AppText";
 import { Header, LargeHeader } from "@/components/ui/Header";
 import { ProgressRing } from "@/components/ui/ProgressRing";
 import { Screen, ScreenBody } from "@/components/ui/Screen";
+import { Column } from "@/components/ui/Stack";
 import { StatTiles } from "@/components/ui/StatTiles";
 import { useLayout } from "@/hooks/useLayout";
 import type { Session } from "@/lib/quiz/types";
@@ -16,9 +18,12 @@ import {
   formatPercent,
 } from "@/locales/format";
 import type { ScreenProps } from "@/navigation/routes";
+import { spacing } from "@/themes/theme";
 
 import { MissedQuestions } from "./MissedQuestions";
 import { ResultActions } from "./ResultActions";
+
+const RING_SIZES = { short: 132, regular: 176, tall: 300 };
 
 function getRating({ correctCount, questionCount }: Session): "perfect" | "good" | "fair" | "low" {
   const accuracy = correctCount / questionCount;
@@ -29,7 +34,7 @@ function getRating({ correctCount, questionCount }: Session): "perfect" | "good"
 
 export function QuizResultScreen({ route }: ScreenProps<"QuizResult">): ReactElement {
   const { t } = useTranslation();
-  const { isShort } = useLayout();
+  const { isShort, heightClass } = useLayout();
   const { session, isFromHistory = false } = route.params;
   const { setup, correctCount, answeredCount } = session;
   const header = isFromHistory ? (
@@ -39,21 +44,23 @@ export function QuizResultScreen({ route }: ScreenProps<"QuizResult">): ReactEle
   );
   return (
     <Screen header={header}>
-      <ScreenBody>
+      <ScreenBody hasFooter>
         <AppText color="secondaryText" isCentered={isFromHistory}>
           {[t(`common.mode.${setup.mode}`), session.tuningName, formatFretRange(setup)].join(" · ")}
         </AppText>
         <StorageNotice />
-        <ProgressRing
-          fraction={correctCount / Math.max(answeredCount, 1)}
-          size={isShort ? 148 : 188}
-          color="accent"
-          durationMs={700}
-        >
-          <AppText variant={isShort ? "largeTitle" : "score"} maxFontSizeMultiplier={1}>
-            {t("common.score", { correctCount, questionCount: answeredCount })}
-          </AppText>
-        </ProgressRing>
+        <Column style={styles.score}>
+          <ProgressRing
+            fraction={correctCount / Math.max(answeredCount, 1)}
+            size={RING_SIZES[heightClass]}
+            color="accent"
+            durationMs={700}
+          >
+            <AppText variant={isShort ? "largeTitle" : "score"} maxFontSizeMultiplier={1}>
+              {t("common.score", { correctCount, questionCount: answeredCount })}
+            </AppText>
+          </ProgressRing>
+        </Column>
         {session.status === "abandoned" && (
           <AppText color="secondaryText" isCentered>
             {t("result.abandoned", { answeredCount, questionCount: session.questionCount })}
@@ -74,3 +81,5 @@ export function QuizResultScreen({ route }: ScreenProps<"QuizResult">): ReactEle
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ score: { marginVertical: spacing.sm } });

@@ -55,7 +55,7 @@ export function QuizSetupScreen({ route }: ScreenProps<"QuizSetup">): ReactEleme
 
   return (
     <Screen header={<Header title={t("setup.title")} />}>
-      <ScreenBody>
+      <ScreenBody hasFooter>
         {setup.pitchClasses && (
           <ListCard>
             <SettingRow

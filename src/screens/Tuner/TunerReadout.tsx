@@ -51,7 +51,7 @@ export function TunerReadout({ store, midi, isPlaying }: TunerReadoutProps): Rea
       <Gauge
         cents={reading?.cents ?? 0}
         color={reading ? color : "fret"}
-        width={Math.min(contentWidth, isShort ? 250 : 460)}
+        width={Math.min(contentWidth, isShort ? 236 : 620)}
       />
       <NoteLabel
         note={midi}

@@ -4,7 +4,6 @@ import { useStore } from "zustand";
 import { createStore } from "zustand/vanilla";
 
 import { MicrophoneProblemState } from "@/components/MicrophoneProblemState";
-import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { Header } from "@/components/ui/Header";
 import { SquareIcon, Volume2Icon, VolumeXIcon } from "@/components/ui/icons";
@@ -59,11 +58,12 @@ export function TunerScreen(): ReactElement {
   }
 
   return (
-    <Screen header={<Header title={t("tuner.title")} />}>
-      <ScreenBody>
-        <AppText variant="caption" color="secondaryText" isCentered>
-          {`${name} · ${t("tuner.reference", { a4Hz })}`}
-        </AppText>
+    <Screen
+      header={
+        <Header title={t("tuner.title")} subtitle={`${name} · ${t("tuner.reference", { a4Hz })}`} />
+      }
+    >
+      <ScreenBody hasFooter>
         {player.hasFailed && <Notice icon={VolumeXIcon} message={t("common.soundUnavailable")} />}
         {microphone.problem ? (
           <MicrophoneProblemState

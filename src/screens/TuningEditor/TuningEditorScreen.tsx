@@ -68,7 +68,7 @@ export function TuningEditorScreen({
         />
       }
     >
-      <ScreenBody>
+      <ScreenBody hasFooter>
         <NameField
           value={form.name}
           error={

@@ -24,7 +24,7 @@ export function TuningsScreen({ navigation }: ScreenProps<"Tunings">): ReactElem
   const customTunings = usePreferences(({ tunings }) => tunings);
   return (
     <Screen header={<Header title={t("tunings.title")} />}>
-      <ScreenBody>
+      <ScreenBody hasFooter>
         <StorageNotice />
         <Section title={t("tunings.builtIn")}>
           <ListCard>
