@@ -1,4 +1,5 @@
-import { z } from "zod";
+// zod/v3 rather than the package root, whose unused locales add 0.6 MB to the Hermes bundle.
+import { z } from "zod/v3";
 
 import { MAX_FRET } from "@/lib/music/positions";
 import { MAX_OPEN_NOTE, MIN_OPEN_NOTE, STRING_COUNTS } from "@/lib/music/tunings";

@@ -1,4 +1,4 @@
-import { z } from "zod";
+import { z } from "zod/v3";
 
 import type { MasteryRecord } from "@/lib/learning/mastery";
 import type { PositionStat } from "@/lib/progress/positionStats";

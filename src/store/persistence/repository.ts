@@ -1,4 +1,4 @@
-import type { z } from "zod";
+import type { z } from "zod/v3";
 import { createStore } from "zustand/vanilla";
 
 import type { Clock } from "@/services/clock";
