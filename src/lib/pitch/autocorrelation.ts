@@ -1,7 +1,7 @@
 import { createFft } from "./fft";
 
 /** Upper bound of `samples.length + lagCount`; beyond it the circular correlation wraps. */
-export const CORRELATION_SIZE = 2048;
+const CORRELATION_SIZE = 2048;
 
 const FFT_SIZE = CORRELATION_SIZE / 2;
 

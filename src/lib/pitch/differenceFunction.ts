@@ -12,8 +12,6 @@ export interface DifferenceFunction {
   values: Float64Array;
   /** Mean of `values[1..lag]`, the divisor of YIN's cumulative mean normalisation. */
   cumulativeMeans: Float64Array;
-  /** Longest period of any note, in samples. */
-  maxPeriod: number;
   /** Longest period that the latest window can show, in samples. */
   maxLag: number;
   update(window: Float64Array): void;
@@ -28,7 +26,7 @@ export function createDifferenceFunction(maxPeriod: number): DifferenceFunction 
   const correlations = new Float64Array(maxPeriod + EXTRA_LAG_COUNT);
   const values = new Float64Array(correlations.length);
   const cumulativeMeans = new Float64Array(correlations.length);
-  const difference = { values, cumulativeMeans, maxPeriod, maxLag: 0, update };
+  const difference = { values, cumulativeMeans, maxLag: 0, update };
 
   function update(window: Float64Array): void {
     const length = window.length;

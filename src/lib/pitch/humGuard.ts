@@ -1,4 +1,4 @@
-import { getCentsFromHum } from "./mainsFrequencies";
+import { getCentsFromHum, isNearMainsPeriodMultiple } from "./mainsFrequencies";
 
 /** The grid stays within about 0.4% (7 cents). G1 is 35 cents from 50 Hz, B1 49 from 60 Hz. */
 const HUM_TOLERANCE_CENTS = 12;
@@ -6,7 +6,13 @@ const HUM_TOLERANCE_CENTS = 12;
 const MAX_START_DISTANCE_CENTS = 25;
 /** Hum this close to a note is in the same dip, and pulls the reading towards itself. */
 const PULL_RANGE_CENTS = 120;
+/** 9 dB, about the least at which a note reaches a clarity of 0.9. */
 const MIN_POWER_OVER_HUM = 8;
+/** 15 dB. Further above the background, a note is clear at its own period. */
+const MAX_MIXTURE_POWER_RATIO = 30;
+const MAX_FADED_POWER_RATIO = 0.1;
+/** A common period is at least two of the note's. */
+const MAX_COMMON_FREQUENCY_RATIO = 0.6;
 /** A note at a hum frequency must lose 1 dB within each `DECAY_TIMEOUT_SECONDS`. */
 const DECAY_STEP_RATIO = 0.8;
 const DECAY_TIMEOUT_SECONDS = 0.7;
@@ -32,7 +38,9 @@ export function createHumGuard(): HumGuard {
   let previousPower = Infinity;
   let isBackgroundHum = false;
   let wasLastPitchHum = false;
-  let startDistanceCents: number | null = null;
+  // The first clear pitch since the latest attack, or a much louder one: a pluck that follows the
+  // start of hum closely is merged into the same attack.
+  let firstPitch: { frequencyHz: number; power: number } | null = null;
   let decayReferencePower = 0;
   let lastDecaySeconds = -Infinity;
 
@@ -48,8 +56,7 @@ export function createHumGuard(): HumGuard {
       isBackgroundHum = wasLastPitchHum;
     }
     wasLastPitchHum = false;
-    startDistanceCents = null;
-    decayReferencePower = 0;
+    firstPitch = null;
     lastDecaySeconds = -Infinity;
   }
 
@@ -57,21 +64,35 @@ export function createHumGuard(): HumGuard {
     return Math.min(MAX_HUM_GAIN, (DEPTH_PER_POWER_SHARE * backgroundPower) / power);
   }
 
-  function isHum(frequencyHz: number, power: number, seconds: number): boolean {
-    const distanceCents = getCentsFromHum(frequencyHz);
-    if (startDistanceCents === null) {
-      startDistanceCents = distanceCents;
-      decayReferencePower = power;
-    } else if (power < DECAY_STEP_RATIO * decayReferencePower) {
+  function isDecaying(power: number, seconds: number): boolean {
+    if (power < DECAY_STEP_RATIO * decayReferencePower) {
       decayReferencePower = power;
       lastDecaySeconds = seconds;
     }
+    return seconds - lastDecaySeconds < DECAY_TIMEOUT_SECONDS;
+  }
+
+  function isHum(frequencyHz: number, power: number, seconds: number): boolean {
+    if (firstPitch === null || power > MIN_POWER_OVER_HUM * firstPitch.power) {
+      firstPitch = { frequencyHz, power };
+      decayReferencePower = power;
+    }
+    const distanceCents = getCentsFromHum(frequencyHz);
     const isPluck =
-      startDistanceCents <= MAX_START_DISTANCE_CENTS &&
-      seconds - lastDecaySeconds < DECAY_TIMEOUT_SECONDS;
-    const isMasked = isBackgroundHum && power < MIN_POWER_OVER_HUM * backgroundPower;
+      isDecaying(power, seconds) &&
+      getCentsFromHum(firstPitch.frequencyHz) <= MAX_START_DISTANCE_CENTS;
     wasLastPitchHum = distanceCents <= HUM_TOLERANCE_CENTS && !isPluck;
-    return wasLastPitchHum || (isMasked && distanceCents <= PULL_RANGE_CENTS);
+    const isPulled =
+      isBackgroundHum &&
+      power < MIN_POWER_OVER_HUM * backgroundPower &&
+      distanceCents <= PULL_RANGE_CENTS;
+    // A faded note and the hum repeat together at a whole number of mains cycles.
+    const isCommonPeriod =
+      power < MAX_MIXTURE_POWER_RATIO * backgroundPower &&
+      power < MAX_FADED_POWER_RATIO * firstPitch.power &&
+      frequencyHz < MAX_COMMON_FREQUENCY_RATIO * firstPitch.frequencyHz &&
+      isNearMainsPeriodMultiple(1 / frequencyHz);
+    return wasLastPitchHum || isPulled || isCommonPeriod;
   }
 
   return { registerFrame, registerAttack, getHumGain, isHum };

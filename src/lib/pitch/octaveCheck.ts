@@ -23,6 +23,8 @@ const MIN_FAINT_GAIN = 0.0025;
 const EXACT_DEPTH_RATIO = 0.01;
 /** `(ALIASING_LAG / lag) ** 8` bounds the depth error from partials that the low-pass lets alias. */
 const ALIASING_LAG = 2.6;
+/** Just below B0. Waiting to exclude a lower fundamental would delay every note under B1. */
+const MIN_AWAITED_OCTAVE_HZ = 30.2;
 
 interface OctaveContext {
   rateHz: number;
@@ -65,7 +67,10 @@ export function findFundamentalDip(
   firstDip: Dip,
   context: OctaveContext,
 ): Dip | null {
-  if (difference.maxLag < Math.min(2 * firstDip.lag + 2, difference.maxPeriod)) return null;
+  const octaveLag = 2 * firstDip.lag;
+  const isOctaveAwaited = context.rateHz / octaveLag >= MIN_AWAITED_OCTAVE_HZ;
+  if (isOctaveAwaited && Math.ceil(octaveLag) >= difference.maxLag) return null;
+
   let best = firstDip;
   for (let multiple = 2; multiple <= MAX_PERIOD_MULTIPLE; multiple++) {
     const dip = findNearestDip(difference, firstDip.lag * multiple);

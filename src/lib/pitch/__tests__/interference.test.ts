@@ -100,6 +100,11 @@ describe.each([50, 60])("%i Hz hum", (mainsHz) => {
     expect(getNoteSequence(trackSignal(signal))).toEqual([midi]);
   });
 
+  it.each([67, 71, 74])("adds no note when MIDI %i dies quickly", (midi) => {
+    const note = concatenateSignals(createRest(0.1), createNote(midi, 1, { decaySeconds: 0.12 }));
+    expect(getOnsetNotes(trackSignal(mixSignals(note, createMainsHum(1.1))))).toEqual([midi]);
+  });
+
   it("does not hide a detuned string plucked at the mains frequency", () => {
     const pluck = createNote(0, 1, { frequencyHz: mainsHz });
     const signal = mixSignals(concatenateSignals(createRest(0.3), pluck), createMainsHum(1.3));
