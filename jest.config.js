@@ -22,7 +22,8 @@ function createPlatformProject(platform) {
 // *.test.ts files cover modules with no React Native import and run once, in plain Node.
 // *.test.tsx files render components and run under both platform presets.
 module.exports = {
-  testTimeout: 60_000,
+  // With a cold cache, the first test of a file also transforms React Native.
+  testTimeout: 180_000,
   projects: [
     {
       displayName: "logic",

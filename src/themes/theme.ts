@@ -74,10 +74,11 @@ export const MIN_TOUCH_SIZE = 44;
 export const MAX_CONTENT_WIDTH = 720;
 export const SELECTION_SPRING = { duration: 320, dampingRatio: 0.6 };
 
+/** Inter is registered under its PostScript names, by which the iOS segmented control finds it. */
 export const fonts = {
-  regular: "Inter_400Regular",
-  semiBold: "Inter_600SemiBold",
-  bold: "Inter_700Bold",
+  regular: "Inter-Regular",
+  semiBold: "Inter-SemiBold",
+  bold: "Inter-Bold",
   accidentals: "FretwrenAccidentals",
 };
 

@@ -3,10 +3,10 @@ import { type ReactElement, type ReactNode, useEffect, useRef } from "react";
 import { StyleSheet, View, type ViewStyle } from "react-native";
 import Animated, {
   type SharedValue,
-  useAnimatedRef,
+  useAnimatedScrollHandler,
   useAnimatedStyle,
   useReducedMotion,
-  useScrollOffset,
+  useSharedValue,
 } from "react-native-reanimated";
 
 import { Icon } from "@/components/ui/Icon";
@@ -71,18 +71,21 @@ export function FretScroller({
   backgroundColor,
   children,
 }: FretScrollerProps): ReactElement {
-  const scrollRef = useAnimatedRef<Animated.ScrollView>();
-  const offset = useScrollOffset(scrollRef);
+  const scrollRef = useRef<Animated.ScrollView>(null);
   const isReducedMotion = useReducedMotion();
   const hasLayout = useRef(false);
   const maxOffset = contentLength - viewportLength;
   const focusOffset = clamp(focusCoordinate - viewportLength / 2, 0, maxOffset);
   const axis = isHorizontal ? "x" : "y";
+  const offset = useSharedValue(focusOffset);
+  const handleScroll = useAnimatedScrollHandler(({ contentOffset }) =>
+    offset.set(contentOffset[axis]),
+  );
 
   useEffect(() => {
     if (hasLayout.current)
       scrollRef.current?.scrollTo({ [axis]: focusOffset, animated: !isReducedMotion });
-  }, [scrollRef, axis, focusOffset, focusKey, isReducedMotion]);
+  }, [axis, focusOffset, focusKey, isReducedMotion]);
 
   const size: ViewStyle = isHorizontal ? { width: viewportLength } : { height: viewportLength };
   const edgeProps = { offset, backgroundColor };
@@ -92,6 +95,7 @@ export function FretScroller({
         ref={scrollRef}
         horizontal={isHorizontal}
         nestedScrollEnabled
+        onScroll={handleScroll}
         showsHorizontalScrollIndicator={false}
         onContentSizeChange={() => {
           hasLayout.current = true;

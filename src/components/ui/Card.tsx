@@ -38,7 +38,7 @@ export function Divider(): ReactElement {
 }
 
 /** Puts a divider between each two of `children`. */
-export function DividedList({ children }: { children: ReactNode }): ReactElement {
+function DividedList({ children }: { children: ReactNode }): ReactElement {
   return (
     <View>
       {Children.toArray(children).map((child, index) => (

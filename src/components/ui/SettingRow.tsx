@@ -59,7 +59,10 @@ export function SwitchRow({ value, onChange, ...props }: SwitchRowProps): ReactE
   return (
     <SettingRow {...props}>
       <Switch
-        aria-label={props.label}
+        accessible
+        // Switch does not translate aria-label for its native view.
+        accessibilityLabel={props.label}
+        style={styles.switch}
         value={value}
         onValueChange={(nextValue) => {
           onChange(nextValue);
@@ -84,4 +87,6 @@ const styles = StyleSheet.create({
     alignContent: "center",
   },
   label: { flexGrow: 1 },
+  // On iOS a switch aligns itself to the top of its row by default.
+  switch: { alignSelf: "center" },
 });

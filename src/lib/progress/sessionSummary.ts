@@ -1,7 +1,7 @@
 import { sumBy } from "@/lib/arrays";
 import type { Session } from "@/lib/quiz/types";
 
-export const TREND_SESSION_COUNT = 30;
+const TREND_SESSION_COUNT = 30;
 
 export type SessionScore = Pick<Session, "id" | "startedAt" | "correctCount" | "questionCount">;
 

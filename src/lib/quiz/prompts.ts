@@ -36,7 +36,7 @@ export function isSamePrompt(first: Prompt, second: Prompt): boolean {
 }
 
 /** Removes `previous` from `prompts`, unless it is the only prompt. */
-export function excludePreviousPrompt(
+function excludePreviousPrompt(
   prompts: readonly Prompt[],
   previous: Prompt | undefined,
 ): readonly Prompt[] {

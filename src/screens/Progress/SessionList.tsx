@@ -58,7 +58,10 @@ export function SessionList({
         <Column gap="md">
           <View style={[styles.segment, styles.lastSegment]} />
           {isLoading && (
-            <ActivityIndicator aria-label={t("common.loading")} color={colors.secondaryText} />
+            <ActivityIndicator
+              accessibilityLabel={t("common.loading")}
+              color={colors.secondaryText}
+            />
           )}
           {hasFailure && (
             <Notice message={t("progress.archiveUnreadable")}>

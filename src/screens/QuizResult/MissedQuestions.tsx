@@ -43,7 +43,9 @@ export function MissedQuestions({ session }: { session: Session }): ReactElement
     );
   }
   if (questions === "loading")
-    return <ActivityIndicator aria-label={t("common.loading")} color={colors.secondaryText} />;
+    return (
+      <ActivityIndicator accessibilityLabel={t("common.loading")} color={colors.secondaryText} />
+    );
   if (questions === "failed" || questions.length === 0) {
     return (
       <Notice message={t("result.questionsUnreadable")}>

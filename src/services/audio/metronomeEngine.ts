@@ -12,7 +12,7 @@ const DEBOUNCE_MS = 120;
 /** ...or this long after the first of a continuous series, such as a slider drag. */
 const MAX_DEBOUNCE_MS = 500;
 
-export interface MetronomeSnapshot {
+interface MetronomeSnapshot {
   isRunning: boolean;
   /** The run continues without sound. Cleared by `stop`; the next `start` tries audio again. */
   isSoundUnavailable: boolean;

@@ -3,7 +3,7 @@ import { renderPluck } from "@/lib/audio/pluck";
 import type { AudioOutput, Sound } from "./audioOutput";
 
 /** "cancelled" means `stop` or a later `play`; an interruption by the system is "finished". */
-export type NoteResult = "finished" | "cancelled" | "failed";
+type NoteResult = "finished" | "cancelled" | "failed";
 
 export interface NotePlayer {
   /** Replaces the current note. Resolves when the note is silent again, and never rejects. */
