@@ -2,7 +2,6 @@ import { createStore } from "zustand/vanilla";
 
 import { systemClock } from "@/services/clock";
 import type { Services } from "@/services/services";
-import { MemoryStorage } from "@test/MemoryStorage";
 import { createSeededRandom } from "@test/seededRandom";
 
 import { BrowserAudioOutput } from "../audio/BrowserAudioOutput";
@@ -24,30 +23,29 @@ export class PreviewHost {
   readonly system = new FakeSystem();
   readonly pitchInput = new FakePitchInput();
   readonly audioOutput = new BrowserAudioOutput();
-  readonly launch = createStore(() => ({ count: 0, services: this.createServices({}) }));
+  readonly launch = createStore(() => ({ count: 0, services: this.createServices(Math.random) }));
 
-  restart(overrides: Partial<Services> = {}): void {
+  restart(random = Math.random): void {
     this.launch.setState(({ count }) => ({
       count: count + 1,
-      services: this.createServices(overrides),
+      services: this.createServices(random),
     }));
   }
 
   /** Replaces the stored data. With `seed`, the questions are reproducible. */
   async loadSample(options: SampleOptions, seed?: number): Promise<void> {
     this.storage.replaceValues(await createSampleValues(options));
-    this.restart(seed === undefined ? {} : { random: createSeededRandom(seed) });
+    this.restart(seed === undefined ? Math.random : createSeededRandom(seed));
   }
 
-  /** Launches on values that are kept in memory only, since localStorage holds about 5 MB. */
-  prepareLargeStorage(values: [string, string][]): () => void {
-    const storage = new MemoryStorage(values);
-    return () => this.restart({ storage });
+  /** Adds values without mirroring them to localStorage, which holds only about 5 MB. */
+  loadInMemory(values: [string, string][]): void {
+    for (const [key, value] of values) this.storage.values.set(key, value);
+    this.restart();
   }
 
   corruptSettings(): void {
-    this.storage.values.set("fretwren/settings", "{");
-    this.restart();
+    this.loadInMemory([["fretwren/settings", "{"]]);
   }
 
   setReadsFailing(isFailing: boolean): void {
@@ -56,16 +54,8 @@ export class PreviewHost {
     this.restart();
   }
 
-  private createServices(overrides: Partial<Services>): Services {
+  private createServices(random: () => number): Services {
     const { storage, system, pitchInput, audioOutput } = this;
-    return {
-      storage,
-      system,
-      pitchInput,
-      audioOutput,
-      clock: systemClock,
-      random: Math.random,
-      ...overrides,
-    };
+    return { storage, system, pitchInput, audioOutput, clock: systemClock, random };
   }
 }
