@@ -7,9 +7,10 @@ import { App } from "@/App";
 
 import type { PreviewHost } from "./PreviewHost";
 
-// Gives react-native-web's switch the shape of a phone's, and hides browser-only decoration.
+// Gives react-native-web's switch the shape of a phone's, and turns off what only a browser
+// does. Scroll anchoring would pin a list to its footer while pages load above it.
 const PHONE_CSS = `
-  * { scrollbar-width: none; -webkit-font-smoothing: antialiased }
+  * { scrollbar-width: none; overflow-anchor: none; -webkit-font-smoothing: antialiased }
   input:focus, [aria-modal] *:focus:not(:focus-visible) { outline: none }
   div:has(> input[role=switch]) { width: 51px !important; height: 31px !important }
   div:has(> input[role=switch]) > div:first-child { height: 100% !important; border-radius: 16px !important }

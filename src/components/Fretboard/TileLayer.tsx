@@ -1,11 +1,11 @@
 import type { ReactElement } from "react";
-import Svg, { Path, Rect } from "react-native-svg";
+import Svg, { Path } from "react-native-svg";
 
-import { getPositionKey, listPositions, listStrings, type Position } from "@/lib/music/positions";
+import { listPositions, listStrings, type Position } from "@/lib/music/positions";
 import { applyOpacity, type Colors } from "@/themes/theme";
 import { useColors } from "@/themes/useTheme";
 
-import { type Geometry, getBoardSize, getFrame, getPoint } from "./geometry";
+import { type Frame, type Geometry, getBoardSize, getFrame, getPoint } from "./geometry";
 
 const TILE_GAP = 3;
 
@@ -24,44 +24,58 @@ interface TileLayerProps {
   getLevel: (position: Position) => TileLevel;
 }
 
-/** One coloured tile per position, for the mastery map and the heatmap. */
+function formatRoundedRectangle(cell: Frame, inset: number): string {
+  const corner = Math.min(cell.width, cell.height) / 4.5;
+  const width = cell.width - 2 * (inset + corner);
+  const height = cell.height - 2 * (inset + corner);
+  const arc = `a${corner} ${corner} 0 0 1`;
+  return (
+    `M${cell.left + inset + corner} ${cell.top + inset}` +
+    `h${width}${arc} ${corner} ${corner}v${height}${arc} ${-corner} ${corner}` +
+    `h${-width}${arc} ${-corner} ${-corner}v${-height}${arc} ${corner} ${-corner}z`
+  );
+}
+
+/** One coloured tile per position, drawn as one path per level rather than 200 native views. */
 export function TileLayer({ geometry, getLevel }: TileLayerProps): ReactElement {
   const colors = useColors();
-  const tiles = listPositions({ ...geometry, strings: listStrings(geometry.stringCount) }).map(
-    (position) => ({
-      position,
-      level: getLevel(position),
-    }),
-  );
-  const exclamationMarks = tiles
-    .filter(({ level }) => level === "weak")
-    .map(({ position }) => getPoint(geometry, position))
+  const positionsByLevel = new Map<TileLevel, Position[]>();
+  for (const position of listPositions({
+    ...geometry,
+    strings: listStrings(geometry.stringCount),
+  })) {
+    const level = getLevel(position);
+    if (!positionsByLevel.has(level)) positionsByLevel.set(level, []);
+    positionsByLevel.get(level)?.push(position);
+  }
+  const exclamationMarks = positionsByLevel
+    .get("weak")
+    ?.map((position) => getPoint(geometry, position))
     .map(({ x, y }) => `M${x} ${y - 4}v4.5m0 3.5v0.1`);
 
   return (
     <Svg {...getBoardSize(geometry)}>
-      {tiles.map(({ position, level }) => {
-        const { left, top, width, height } = getFrame(geometry, position);
+      {[...positionsByLevel].map(([level, positions]) => {
         const inset = TILE_GAP / 2 + (level === 0 ? 0.5 : 0);
         return (
-          <Rect
-            key={getPositionKey(position)}
-            x={left + inset}
-            y={top + inset}
-            width={width - 2 * inset}
-            height={height - 2 * inset}
-            rx={Math.min(width, height) / 4.5}
+          <Path
+            key={level}
+            d={positions
+              .map((position) => formatRoundedRectangle(getFrame(geometry, position), inset))
+              .join("")}
             fill={getTileColor(level, colors)}
             stroke={level === 0 ? colors.fret : "none"}
           />
         );
       })}
-      <Path
-        d={exclamationMarks.join("")}
-        stroke={colors.warning}
-        strokeWidth={2}
-        strokeLinecap="round"
-      />
+      {exclamationMarks && (
+        <Path
+          d={exclamationMarks.join("")}
+          stroke={colors.warning}
+          strokeWidth={2}
+          strokeLinecap="round"
+        />
+      )}
     </Svg>
   );
 }

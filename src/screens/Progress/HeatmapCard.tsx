@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo, useState } from "react";
+import { type ReactElement, useDeferredValue, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -35,6 +35,8 @@ export function HeatmapCard({
   const { cardWidth, isNarrow } = useLayout();
   const [metric, setMetric] = useState<HeatmapMetric>("accuracy");
   const [selected, setSelected] = useState<Position | null>(null);
+  // The invisible touch targets mount after the first frame, so that the screen opens sooner.
+  const areCellsMounted = useDeferredValue(true, false);
   const totals = useMemo(() => totalPositionStats(stats, filter, getPositionKey), [stats, filter]);
   const geometry = useGeometry(fitHeatmapGeometry, {
     stringCount: filter.stringCount,
@@ -76,7 +78,7 @@ export function HeatmapCard({
           getLevel={(position) => getHeatmapLevel(totals.get(getPositionKey(position)), metric)}
         />
         {selected && <View style={[styles.selection, getFrame(geometry, selected)]} />}
-        <CellLayer geometry={geometry} onPress={setSelected} />
+        {areCellsMounted && <CellLayer geometry={geometry} onPress={setSelected} />}
       </BoardFrame>
       <HeatmapLegend metric={metric} />
       <Column accessible style={styles.details}>

@@ -16,6 +16,9 @@ import type { ColorName } from "@/themes/theme";
 
 import { Gauge } from "./Gauge";
 
+/** A screen reader queues announcements, so advice that changes sooner is not spoken. */
+const ANNOUNCEMENT_DELAY_MS = 400;
+
 interface Advice {
   text: string;
   icon: IconGlyph;
@@ -45,7 +48,8 @@ export function TunerReadout({ store, midi, isPlaying }: TunerReadoutProps): Rea
   const { isShort, contentWidth } = useLayout();
   const reading = useStore(store, (state) => state.reading);
   const { text, icon, color } = getAdvice(reading?.cents, isPlaying);
-  useAnnouncement(reading && text);
+  const isSettled = useStore(store, (state) => state.zoneMs >= ANNOUNCEMENT_DELAY_MS);
+  useAnnouncement(isSettled ? text : null);
   return (
     <Spacer isCentered accessible>
       <Gauge
