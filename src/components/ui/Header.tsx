@@ -43,7 +43,7 @@ export function Header({
           {title}
         </AppText>
         {subtitle !== undefined && (
-          <AppText variant="caption" color="secondaryText" isCentered>
+          <AppText variant="caption" color="secondaryText" isCentered maxFontSizeMultiplier={1.3}>
             {subtitle}
           </AppText>
         )}

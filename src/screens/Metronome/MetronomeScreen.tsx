@@ -13,6 +13,7 @@ import { SegmentedRow, SettingRow, SwitchRow } from "@/components/ui/SettingRow"
 import { Spacer } from "@/components/ui/Stack";
 import { Stepper } from "@/components/ui/Stepper";
 import { useAppContext } from "@/hooks/useAppContext";
+import { useLayout } from "@/hooks/useLayout";
 import { usePreferences } from "@/hooks/usePreferences";
 import { useKeepAwake } from "@/hooks/useSystem";
 import { createRange } from "@/lib/arrays";
@@ -33,6 +34,7 @@ const CLICKS_PER_BEAT_OPTIONS = createRange(MIN_CLICKS_PER_BEAT, MAX_CLICKS_PER_
 export function MetronomeScreen(): ReactElement {
   const { t } = useTranslation();
   const { preferences, clock } = useAppContext();
+  const { isLargeText } = useLayout();
   const config = usePreferences(({ metronome }) => metronome);
   const engine = useMetronome(config);
   const isRunning = useSyncExternalStore(engine.subscribe, () => engine.getSnapshot().isRunning);
@@ -97,7 +99,7 @@ export function MetronomeScreen(): ReactElement {
         </Spacer>
       </ScreenBody>
       <ScreenFooter>
-        <Grid columnCount={2}>
+        <Grid columnCount={isLargeText ? 1 : 2}>
           <Button variant="secondary" label={t("metronome.tapTempo")} onPress={handleTap} />
           <Button label={t(isRunning ? "common.stop" : "common.start")} onPress={handleToggle} />
         </Grid>

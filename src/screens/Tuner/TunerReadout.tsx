@@ -65,13 +65,18 @@ export function TunerReadout({ store, midi, isPlaying }: TunerReadoutProps): Rea
       />
       <Row gap="xs">
         <Icon glyph={icon} color={color} strokeWidth={2.5} />
-        <AppText variant={isShort ? "headline" : "heading"} color={color}>
+        <AppText
+          variant={isShort ? "headline" : "heading"}
+          color={color}
+          maxFontSizeMultiplier={1.2}
+        >
           {text}
         </AppText>
       </Row>
       <AppText color="secondaryText" isNumeric>
         {reading
           ? t("tuner.figures", {
+              count: Math.round(Math.abs(reading.cents)),
               cents: formatSignedInteger(reading.cents),
               frequency: reading.frequencyHz.toFixed(1),
             })
