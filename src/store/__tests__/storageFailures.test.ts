@@ -131,3 +131,28 @@ describe("failed writes", () => {
     expect((await openStore(store.storage)).getSummary().sessionCount).toBe(2);
   });
 });
+
+test("consent replaces a value from a newer format even if nothing changed", async () => {
+  const store = await openStore(new MemoryStorage([[SETTINGS_KEY, '{"version":2,"data":{}}']]));
+  store.repository.unlockAll();
+  expect((await store.reopen()).getStatus().lockedCollections).toEqual([]);
+});
+
+test("an unreadable stats page does not take the later pages with it", async () => {
+  const first = await openStore();
+  first.preferences.activateStringCount(8);
+  await first.playSessions(1, { mode: "noteToFrets", questionCount: 20, fretTo: 24 });
+  await first.playSessions(1);
+  first.storage.failingReadKeys.add("fretwren/positionStats");
+  expect((await openStore(first.storage)).getAttemptCount()).toBe(10);
+});
+
+test("an interrupted session keeps its answers when its questions are unreadable for one launch", async () => {
+  const first = await openStore();
+  // The session, then a question, a stats page and a mastery page for each of five answers.
+  first.storage.remainingWriteCount = 16;
+  await first.playSessions(1);
+  const storage = new MemoryStorage(first.storage.values);
+  storage.failingReadKeys.add("fretwren/questions");
+  expect((await (await openStore(storage)).reopen()).getSummary().answeredCount).toBe(5);
+});

@@ -26,13 +26,14 @@ async function loadTable<Row>(
   schema: z.ZodType<TablePage<Row>>,
 ): Promise<TablePage<Row>[]> {
   const pages: TablePage<Row>[] = [];
-  while (!repository.isLocked(collection)) {
+  for (;;) {
     const address = getPageAddress(collection, pages.length);
+    // When reads fail, an absent page cannot be told from an unreadable one by reading it.
+    if (repository.isLocked(collection) && !(await repository.hasValue(address))) return pages;
     const page = await repository.load(address, schema, createEmptyPage<Row>);
-    if (page === undefined) break;
+    if (page === undefined) return pages;
     pages.push(page);
   }
-  return pages;
 }
 
 /** Recomputes an unreadable log from its archives, so that they stay listed and keep their keys. */

@@ -99,7 +99,8 @@ export class HistoryStore {
   private recoverOpenSession(): void {
     const history = this.state.getState();
     const session = findOpenSession(history);
-    if (!session) return;
+    // Without its questions the session would close with no answers; a later launch can read them.
+    if (!session || this.repository.isLocked("questions")) return;
     const lastQuestion = this.listLoadedQuestions(session.id).at(-1);
     if (lastQuestion) this.commit(applyQuestionToTables(history, session, lastQuestion));
     this.endSession();

@@ -61,7 +61,9 @@ export class Repository {
     } catch (error) {
       const fallback = await createFallback();
       if (text === null || error instanceof NewerFormatError) this.lock(address.collection);
-      else this.replaceInvalidValue(address, text, fallback);
+      else this.backUpInvalidValue(address, text);
+      // Withheld from a locked collection until `unlockAll`.
+      this.write(address, fallback);
       return fallback;
     }
   }
@@ -73,6 +75,12 @@ export class Repository {
     if (unsaved) return unsaved.data as Data;
     const text = await this.storage.get(key);
     return text === null ? undefined : decodeValue(text, schema);
+  }
+
+  /** Checks for a value without reading it. Returns false if the keys cannot be listed. */
+  async hasValue(address: ValueAddress): Promise<boolean> {
+    const keys = await this.storage.listKeys().catch((): string[] => []);
+    return keys.includes(getStorageKey(address));
   }
 
   /** Queues `data`, which must not be mutated afterwards. */
@@ -129,10 +137,9 @@ export class Repository {
     return (await this.storage.get(PENDING_RESET_KEY).catch(() => null)) !== null;
   }
 
-  private replaceInvalidValue(address: ValueAddress, text: string, fallback: unknown): void {
+  private backUpInvalidValue(address: ValueAddress, text: string): void {
     const backupKey = getBackupKey(address, this.clock.getEpochMs());
     this.queue.enqueue(() => this.storage.set(backupKey, text));
-    this.write(address, fallback);
     this.status.setState({ hasInvalidValue: true });
   }
 }
