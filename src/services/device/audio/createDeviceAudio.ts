@@ -5,6 +5,7 @@ import { File } from "expo-file-system";
 import type { AudioOutput } from "@/services/audio/audioOutput";
 import { createAudioSession } from "@/services/audio/audioSession";
 import { loadClickAssets } from "@/services/audio/clickAssets";
+import { mapPermissions } from "@/services/audio/permissionMapping";
 import type { PitchInput } from "@/services/audio/pitchInput";
 
 import { sessionDriver } from "./sessionDriver";
@@ -21,8 +22,7 @@ export function createDeviceAudio(): { pitchInput: PitchInput; audioOutput: Audi
   const session = createAudioSession(sessionDriver);
   return {
     pitchInput: {
-      getPermission: async () => (await getRecordingPermissionsAsync()).status,
-      requestPermission: async () => (await requestRecordingPermissionsAsync()).status,
+      ...mapPermissions(getRecordingPermissionsAsync, requestRecordingPermissionsAsync),
       openStream: session.openStream,
     },
     audioOutput: {
