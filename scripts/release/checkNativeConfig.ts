@@ -48,5 +48,9 @@ export function checkNativeConfig(projectDirectory: string): void {
   assert.doesNotMatch(infoPlist, /UIBackgroundModes/);
   assert.match(infoPlist, /RCTAsyncStorageExcludeFromBackup<\/key>\s*<true\/>/);
   assert.match(infoPlist, /UIInterfaceOrientationLandscapeLeft/);
+  assert.match(
+    readGenerated("ios/Fretwren/AppDelegate.swift"),
+    /setAllowHapticsAndSystemSoundsDuringRecording/,
+  );
   console.log("Native configuration: permissions, background modes and backup are as expected");
 }
