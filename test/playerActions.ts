@@ -39,7 +39,7 @@ export async function setSwitch(name: string, value: boolean) {
 export function adjustSlider(name: string, stepCount: number) {
   const nativeEvent = { actionName: stepCount > 0 ? "increment" : "decrement" };
   for (let step = 0; step < Math.abs(stepCount); step++) {
-    fireEvent(screen.getByRole("slider", { name }), "accessibilityAction", { nativeEvent });
+    fireEvent(screen.getByRole("adjustable", { name }), "accessibilityAction", { nativeEvent });
   }
 }
 

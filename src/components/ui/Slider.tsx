@@ -82,7 +82,8 @@ export function Slider({
           <View
             key={labels[index]}
             accessible
-            role="slider"
+            // iOS gives no adjustable trait to role="slider".
+            accessibilityRole="adjustable"
             aria-label={labels[index]}
             aria-valuemin={minimum}
             aria-valuemax={maximum}

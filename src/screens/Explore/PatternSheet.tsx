@@ -49,4 +49,5 @@ export function PatternSheet({
   );
 }
 
-const styles = StyleSheet.create({ chips: { flexWrap: "wrap" } });
+// In a centred wrapping row, Yoga grows each chip to the height of all the lines together.
+const styles = StyleSheet.create({ chips: { flexWrap: "wrap", alignItems: "stretch" } });
