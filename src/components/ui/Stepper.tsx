@@ -65,7 +65,7 @@ export function Stepper({
 }: StepperProps & { valueText?: string }): ReactElement {
   const styles = useStyles();
   return (
-    <Row>
+    <Row gap="xxs">
       <StepButton step={-1} {...props} />
       <AppText variant="headline" isCentered isNumeric style={styles.value}>
         {valueText ?? props.value}
@@ -82,5 +82,5 @@ const useStyles = createStyleHook((colors) => ({
     alignItems: "center",
     justifyContent: "center",
   },
-  value: { minWidth: 28 },
+  value: { minWidth: 64 },
 }));

@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 import { useStore } from "zustand";
 
 import { fitDisplayGeometry } from "@/components/Fretboard/fitGeometry";
@@ -96,9 +97,12 @@ export function NoteToFretsPlayQuestion({
             variant={feedback ? "primary" : "secondary"}
             label={t(feedback ? "quiz.next" : "quiz.giveUp")}
             onPress={feedback ? onAdvance : () => run.submitTappedAnswer(found)}
+            style={styles.button}
           />
         </Row>
       </ScreenFooter>
     </>
   );
 }
+
+const styles = StyleSheet.create({ button: { minWidth: 100 } });

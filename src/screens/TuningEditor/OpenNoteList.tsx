@@ -80,7 +80,7 @@ function OpenNoteRow({ string, midi, onChange }: OpenNoteRowProps): ReactElement
   return (
     <View>
       <SettingRow label={label}>
-        <Row gap="xs">
+        <Row gap="xxs">
           <StepButton step={-1} {...stepProps} />
           <Touchable
             label={`${label}, ${formatNote(midi)}`}
@@ -126,9 +126,9 @@ function OpenNoteRow({ string, midi, onChange }: OpenNoteRowProps): ReactElement
 
 const useStyles = createStyleHook((colors) => ({
   note: {
-    minWidth: 68,
+    minWidth: 64,
     minHeight: MIN_TOUCH_SIZE,
-    paddingHorizontal: spacing.xs,
+    paddingHorizontal: spacing.xxs,
     alignItems: "center",
     justifyContent: "center",
     borderWidth: 1,
