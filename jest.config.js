@@ -24,6 +24,8 @@ function createPlatformProject(platform) {
 module.exports = {
   // With a cold cache, the first test of a file also transforms React Native.
   testTimeout: 180_000,
+  // Each screen test file leaves a copy of React Native on the heap, so workers are recycled.
+  workerIdleMemoryLimit: "1GB",
   projects: [
     {
       displayName: "logic",
