@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import Svg, { Path } from "react-native-svg";
 
-import { listPositions, listStrings, type Position } from "@/lib/music/positions";
+import { listBoardPositions, type Position } from "@/lib/music/positions";
 import { applyOpacity, type Colors } from "@/themes/theme";
 import { useColors } from "@/themes/useTheme";
 
@@ -40,10 +40,7 @@ function formatRoundedRectangle(cell: Frame, inset: number): string {
 export function TileLayer({ geometry, getLevel }: TileLayerProps): ReactElement {
   const colors = useColors();
   const positionsByLevel = new Map<TileLevel, Position[]>();
-  for (const position of listPositions({
-    ...geometry,
-    strings: listStrings(geometry.stringCount),
-  })) {
+  for (const position of listBoardPositions(geometry)) {
     const level = getLevel(position);
     if (!positionsByLevel.has(level)) positionsByLevel.set(level, []);
     positionsByLevel.get(level)?.push(position);

@@ -1,6 +1,7 @@
 import { Children, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, Text, type TextProps } from "react-native";
 
+import { clamp } from "@/lib/numbers";
 import { formatForSpeech } from "@/locales/format";
 import { type ColorName, fonts, type TextVariant, typography } from "@/themes/theme";
 import { useColors } from "@/themes/useTheme";
@@ -42,7 +43,7 @@ export function AppText({
 }: AppTextProps): ReactElement {
   const colors = useColors();
   const hasAccidental = typeof children === "string" && ACCIDENTAL_PATTERN.test(children);
-  const maxScale = Math.max(1, Math.min(2, MAX_SCALED_FONT_SIZE / typography[variant].fontSize));
+  const maxScale = clamp(MAX_SCALED_FONT_SIZE / typography[variant].fontSize, 1, 2);
   return (
     <Text
       aria-label={hasAccidental ? formatForSpeech(children) : undefined}

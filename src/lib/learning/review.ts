@@ -1,7 +1,6 @@
 import {
   getPitchClassAt,
-  listPositions,
-  listStrings,
+  listBoardPositions,
   MAX_FRET,
   type Position,
 } from "@/lib/music/positions";
@@ -19,12 +18,8 @@ const MIN_REVIEW_POSITIONS = 5;
 /** The least share of the questions for which a longer quiz must have due prompts. */
 const MIN_DUE_FRACTION = 0.75;
 
-function listAllPositions(stringCount: number): Position[] {
-  return listPositions({ strings: listStrings(stringCount), fretFrom: 0, fretTo: MAX_FRET });
-}
-
 function listDuePositions({ mastery, openNotes, nowMs }: MasteryState): Position[] {
-  return listAllPositions(openNotes.length).filter((position) =>
+  return listBoardPositions({ stringCount: openNotes.length }).filter((position) =>
     isDue(findMastery(mastery, openNotes, position), nowMs),
   );
 }
@@ -42,7 +37,7 @@ function listNearbyPositions(
     return Math.abs(string - origin.string) * (MAX_FRET + 1) + Math.abs(fret - origin.fret);
   }
 
-  return listAllPositions(openNotes.length)
+  return listBoardPositions({ stringCount: openNotes.length })
     .filter((position) => {
       const record = findMastery(mastery, openNotes, position);
       return record !== undefined && !isDue(record, nowMs);

@@ -37,6 +37,19 @@ export function listPositions({ strings, fretFrom, fretTo }: Region): Position[]
   return strings.flatMap((string) => frets.map((fret) => ({ string, fret })));
 }
 
+/** Returns the positions of every string from `fretFrom` to `fretTo`, by default all frets. */
+export function listBoardPositions({
+  stringCount,
+  fretFrom = 0,
+  fretTo = MAX_FRET,
+}: {
+  stringCount: number;
+  fretFrom?: number;
+  fretTo?: number;
+}): Position[] {
+  return listPositions({ strings: listStrings(stringCount), fretFrom, fretTo });
+}
+
 /** Returns an integer that is unique per position, for use as a Map, Set or React key. */
 export function getPositionKey({ string, fret }: Position): number {
   return (string - 1) * (MAX_FRET + 1) + fret;

@@ -16,8 +16,7 @@ import {
   getMidiAt,
   getPitchClassAt,
   getPositionKey,
-  listPositions,
-  listStrings,
+  listBoardPositions,
   MAX_FRET,
   type Position,
 } from "@/lib/music/positions";
@@ -74,22 +73,20 @@ export function ExploreBoard({
     [playNote, openNotes],
   );
 
-  const markers = listPositions({ ...geometry, strings: listStrings(stringCount) }).flatMap(
-    (position): MarkerSpec[] => {
-      const pitchClass = getPitchClassAt(openNotes, position);
-      const degree = degrees.get(pitchClass);
-      if (isPlaying && getPositionKey(position) === lastPlayedKey)
-        return [{ ...position, kind: "target", label: formatPitchClass(pitchClass) }];
-      if (degree === undefined) return [];
-      return [
-        {
-          ...position,
-          kind: pitchClass === root ? "root" : "note",
-          label: labelMode === "notes" ? formatPitchClass(pitchClass) : degree,
-        },
-      ];
-    },
-  );
+  const markers = listBoardPositions(geometry).flatMap((position): MarkerSpec[] => {
+    const pitchClass = getPitchClassAt(openNotes, position);
+    const degree = degrees.get(pitchClass);
+    if (isPlaying && getPositionKey(position) === lastPlayedKey)
+      return [{ ...position, kind: "target", label: formatPitchClass(pitchClass) }];
+    if (degree === undefined) return [];
+    return [
+      {
+        ...position,
+        kind: pitchClass === root ? "root" : "note",
+        label: labelMode === "notes" ? formatPitchClass(pitchClass) : degree,
+      },
+    ];
+  });
 
   function describePosition(position: Position): string {
     const note = formatNote(getMidiAt(openNotes, position));

@@ -19,8 +19,7 @@ import { useActiveTuning } from "@/hooks/usePreferences";
 import { findMastery, getMasteryLevel, isMastered } from "@/lib/learning/mastery";
 import {
   includesPosition,
-  listPositions,
-  listStrings,
+  listBoardPositions,
   MAX_FRET,
   OCTAVE_FRET,
   type Position,
@@ -46,11 +45,9 @@ export function PracticeCard({
   } = lessonPath;
   const { answeredCount, recentScores } = summary;
 
-  const masteredPositions = listPositions({
-    strings: listStrings(stringCount),
-    fretFrom: 0,
-    fretTo: MAX_FRET,
-  }).filter((position) => isMastered(findMastery(mastery, openNotes, position)));
+  const masteredPositions = listBoardPositions({ stringCount }).filter((position) =>
+    isMastered(findMastery(mastery, openNotes, position)),
+  );
   const fretTo = masteredPositions.some(({ fret }) => fret > OCTAVE_FRET) ? MAX_FRET : OCTAVE_FRET;
   const counts = {
     masteredCount: masteredPositions.length,

@@ -2,6 +2,7 @@ import { createStore } from "zustand/vanilla";
 
 import type { BeatAnchor } from "@/lib/metronome/beatAnchor";
 import type { MetronomeConfig } from "@/lib/metronome/config";
+import { clamp } from "@/lib/numbers";
 import type { Clock } from "@/services/clock";
 
 import type { AudioOutput } from "./audioOutput";
@@ -56,7 +57,7 @@ export function createMetronomeEngine(audioOutput: AudioOutput, clock: Clock): M
         debounceDeadlineMs = null;
         run?.setConfig(config);
       },
-      Math.max(0, Math.min(DEBOUNCE_MS, debounceDeadlineMs - nowMs)),
+      clamp(debounceDeadlineMs - nowMs, 0, DEBOUNCE_MS),
     );
   }
 

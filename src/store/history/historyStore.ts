@@ -78,7 +78,7 @@ export class HistoryStore {
   }
 
   /** Returns a session's questions if they are in memory, otherwise an empty list. */
-  listLoadedQuestions(sessionId: string): Question[] {
+  private listLoadedQuestions(sessionId: string): Question[] {
     return this.state.getState().questions.filter((question) => question.sessionId === sessionId);
   }
 
